@@ -1,0 +1,7 @@
+export * from './area';
+export * from './calculation';
+export * from './common';
+export * from './company';
+export * from './project';
+export * from './quote';
+export * from './settings';
