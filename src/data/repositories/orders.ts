@@ -1,0 +1,88 @@
+import { normalizeSearchText } from '../../domain/searchText';
+import type {
+  MaterialOrder,
+  OrderStatus,
+  WithProjectName,
+} from '../../domain/types';
+import { selectPage, type Page, type PageRequest } from '../paging';
+import { selectRecords, updateColumns } from '../records';
+import { RECORD_FIELDS, type Table } from '../rowMapper';
+import { whereAll, whereEquals, whereIn } from '../sql';
+import {
+  addProjectName,
+  createListByProject,
+  createRecordRepository,
+  type ProjectChildRepository,
+  type RepositoryContext,
+} from './common';
+
+export const ORDERS: Table<MaterialOrder> = {
+  name: 'orders',
+  fields: {
+    ...RECORD_FIELDS,
+    projectId: 'plain',
+    materialId: 'plain',
+    materialName: 'plain',
+    unit: 'plain',
+    supplier: 'plain',
+    quantity: 'hundredths',
+    orderDate: 'plain',
+    expectedDate: 'plain',
+    status: 'plain',
+  },
+  deriveColumns: order => ({
+    normalizedSupplier: normalizeSearchText(order.supplier),
+  }),
+};
+
+export const OPEN_ORDER = whereIn('status', ['planned', 'ordered']);
+
+const EXPECTED_DATE_NULLS_LAST = "COALESCE(expectedDate, '9999-12-31')";
+
+export interface OrderRepository extends ProjectChildRepository<MaterialOrder> {
+  /** Planned and ordered, across projects, by expected date with undated orders last. */
+  listOpen(
+    request?: PageRequest,
+  ): Promise<Page<WithProjectName<MaterialOrder>>>;
+  /** Across projects, in creation order. Ignores case, accents and spacing in `supplier`. */
+  listOpenBySupplier(
+    supplier: string,
+  ): Promise<WithProjectName<MaterialOrder>[]>;
+  setStatus(id: string, status: OrderStatus): Promise<void>;
+}
+
+export function createOrderRepository(
+  context: RepositoryContext,
+): OrderRepository {
+  const { database } = context;
+  const namedOrders = addProjectName(ORDERS);
+  return {
+    ...createRecordRepository(context, ORDERS),
+    listByProject: createListByProject(context, ORDERS),
+    listOpen: (request = {}) =>
+      database.read(reader =>
+        selectPage(
+          reader,
+          namedOrders,
+          OPEN_ORDER,
+          request,
+          EXPECTED_DATE_NULLS_LAST,
+        ),
+      ),
+    listOpenBySupplier: supplier =>
+      database.read(reader =>
+        selectRecords(
+          reader,
+          namedOrders,
+          whereAll(
+            OPEN_ORDER,
+            whereEquals('normalizedSupplier', normalizeSearchText(supplier)),
+          ),
+        ),
+      ),
+    setStatus: (id, status) =>
+      database.write(transaction =>
+        updateColumns(transaction, ORDERS.name, id, { status }),
+      ),
+  };
+}

@@ -1,0 +1,47 @@
+import { calculateEstimateAreaMm2 } from './estimate';
+import {
+  createEstimateMaterials,
+  prefixWithSurface,
+} from './estimateMaterials';
+import { roundAreaToM2 } from './numberFormat';
+import {
+  MATERIAL_TYPES,
+  type Calculation,
+  type CurrencyCode,
+  type QuoteLine,
+} from './types';
+
+/**
+ * Labor by area, then tile, grout and adhesive at the purchased quantity.
+ * Each line has one source, so removing an estimate removes exactly its lines.
+ * A price that is missing, or is not in `currencyCode`, is 0.
+ */
+export function createEstimateQuoteLines(
+  calculations: readonly Calculation[],
+  currencyCode: CurrencyCode,
+  generateId: () => string,
+): QuoteLine[] {
+  const laborItems = calculations.map(calculation => ({
+    name: prefixWithSurface(calculation.inputs, 'tiling'),
+    quantityNeeded: roundAreaToM2(
+      calculateEstimateAreaMm2(calculation.inputs.areas),
+    ),
+    unit: 'm²',
+    unitPriceMinor: calculation.inputs.laborRateMinor,
+    currencyCode: calculation.currencyCode,
+    sourceCalculationId: calculation.id,
+  }));
+  const materials = calculations.flatMap(createEstimateMaterials);
+  const materialItems = MATERIAL_TYPES.flatMap(type =>
+    materials.filter(material => material.type === type),
+  );
+  return [...laborItems, ...materialItems].map(item => ({
+    id: generateId(),
+    description: item.name,
+    quantity: item.quantityNeeded,
+    unit: item.unit,
+    unitPriceMinor:
+      item.currencyCode === currencyCode ? (item.unitPriceMinor ?? 0) : 0,
+    sourceCalculationId: item.sourceCalculationId,
+  }));
+}
