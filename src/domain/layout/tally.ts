@@ -1,0 +1,93 @@
+import { measureOverlap } from './geometry';
+import type { Grid } from './grid';
+import type { PieceGroup } from './pairing';
+import type { CutRun, Row } from './rowScanner';
+
+/** The smallest piece or leg along each axis. It is the tile size where nothing is cut. */
+export interface SmallestCuts {
+  length: number;
+  width: number;
+}
+
+export interface PositionCounts {
+  fullCount: number;
+  irregularCount: number;
+  rectangleCount: number;
+  /** Rectangular pieces over half a tile along both axes. No two of them share a tile. */
+  largeRectangleCount: number;
+}
+
+export function findSmallestCuts(
+  grid: Grid,
+  rows: readonly Row[],
+  originX: number,
+): SmallestCuts {
+  const tileWidth = grid.y.tileSize;
+  let length = grid.x.tileSize;
+  let width = tileWidth;
+  for (const row of rows) {
+    const profile = row.getProfile(originX);
+    length = Math.min(length, profile.smallestLength);
+    if (row.isCrossed) {
+      for (const { minY, maxY } of profile.yStrips) {
+        width = Math.min(
+          width,
+          measureOverlap(minY, maxY, row.start, tileWidth),
+        );
+      }
+    }
+  }
+  return { length, width };
+}
+
+function measurePieceWidth(grid: Grid, row: Row, cutRun: CutRun): number {
+  const { minY, maxY } = cutRun.footprint.box;
+  return measureOverlap(minY, maxY, row.start, grid.y.tileSize);
+}
+
+export function countPositions(
+  grid: Grid,
+  rows: readonly Row[],
+  originX: number,
+): PositionCounts {
+  const halfLength = (grid.x.tileSize - grid.kerf) / 2;
+  const halfWidth = (grid.y.tileSize - grid.kerf) / 2;
+  let fullCount = 0;
+  let irregularCount = 0;
+  let rectangleCount = 0;
+  let largeRectangleCount = 0;
+  for (const row of rows) {
+    const profile = row.getProfile(originX);
+    fullCount += row.count * profile.fullCount;
+    irregularCount += row.count * profile.irregularCount;
+    for (const cutRun of profile.rectangleRuns) {
+      const count = row.count * cutRun.run.count;
+      rectangleCount += count;
+      if (
+        cutRun.length > halfLength &&
+        measurePieceWidth(grid, row, cutRun) > halfWidth
+      ) {
+        largeRectangleCount += count;
+      }
+    }
+  }
+  return { fullCount, irregularCount, rectangleCount, largeRectangleCount };
+}
+
+export function listRectangleGroups(
+  grid: Grid,
+  rows: readonly Row[],
+  originX: number,
+): PieceGroup[] {
+  const groups: PieceGroup[] = [];
+  for (const row of rows) {
+    for (const cutRun of row.getProfile(originX).rectangleRuns) {
+      groups.push({
+        length: cutRun.length,
+        width: measurePieceWidth(grid, row, cutRun),
+        count: row.count * cutRun.run.count,
+      });
+    }
+  }
+  return groups;
+}
