@@ -59,11 +59,16 @@ import {
   createTaskRepository,
   type TaskRepository,
 } from './repositories/tasks';
+import { loadSamples } from './samples/loadSamples';
 import {
   countSamples,
   removeSamples,
   type RemoveSamplesOptions,
 } from './samples/removeSamples';
+import {
+  createSampleContext,
+  type SampleOptions,
+} from './samples/sampleContext';
 import type { SqlConnection } from './SqlConnection';
 
 /** Each call that writes is one transaction, and is safe to retry. */
@@ -82,6 +87,8 @@ export interface Repository {
   company: CompanyRepository;
   inquiries: InquiryRepository;
   dashboard: DashboardRepository;
+  /** Adds nothing while any sample record exists. */
+  loadSamples(options: SampleOptions): Promise<void>;
   countSamples(): Promise<SampleCounts>;
   removeSamples(options?: RemoveSamplesOptions): Promise<void>;
   /** Deletes every record and the quote counters. */
@@ -123,6 +130,10 @@ export async function openRepository({
     company: createCompanyRepository(context),
     inquiries: createInquiryRepository(context),
     dashboard: createDashboardRepository(context),
+    loadSamples: options =>
+      database.write(transaction =>
+        loadSamples(transaction, createSampleContext(options, generateId)),
+      ),
     countSamples: () => database.read(countSamples),
     removeSamples: (options = {}) =>
       database.write(transaction => removeSamples(transaction, options)),
