@@ -1,0 +1,12 @@
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeDependencies } from './src/platform/createNativeDependencies';
+
+const dependencies = createNativeDependencies();
+
+function Root() {
+  return <App dependencies={dependencies} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
