@@ -2,7 +2,7 @@ import type { Reader } from './database';
 import { buildSelectList, decodeRow, type Table } from './rowMapper';
 import { whereAll, type SqlFragment } from './sql';
 
-const DEFAULT_PAGE_SIZE = 30;
+export const DEFAULT_PAGE_SIZE = 30;
 
 /** The position of a page's last row. Callers pass it back unchanged. */
 export interface PageCursor {

@@ -1,5 +1,4 @@
 import type { RecordInput, SavedLayout } from '../../domain/types';
-import type { Reader } from '../database';
 import { deleteRows } from '../links';
 import { selectRecord, selectRecords } from '../records';
 import { RECORD_FIELDS, type Table } from '../rowMapper';
@@ -30,17 +29,10 @@ export const LAYOUTS: Table<SavedLayout> = {
 };
 
 export interface LayoutRepository extends ProjectChildRepository<SavedLayout> {
-  /** Overwrites the area's layout if it has one, keeping that layout's id. */
+  /** Replaces a layout of the same area that has another id. */
   save(input: RecordInput<SavedLayout>): Promise<void>;
   getByArea(areaId: string): Promise<SavedLayout | null>;
   removeByArea(areaId: string): Promise<void>;
-}
-
-function selectAreaLayout(
-  reader: Reader,
-  areaId: string,
-): Promise<SavedLayout | null> {
-  return selectRecord(reader, LAYOUTS, whereEquals('areaId', areaId));
 }
 
 export function createLayoutRepository(
@@ -58,12 +50,16 @@ export function createLayoutRepository(
         ),
       ),
     getByArea: areaId =>
-      database.read(reader => selectAreaLayout(reader, areaId)),
+      database.read(reader =>
+        selectRecord(reader, LAYOUTS, whereEquals('areaId', areaId)),
+      ),
     save: input =>
       database.write(async transaction => {
-        const existing = await selectAreaLayout(transaction, input.areaId);
-        const layout = { ...input, id: existing?.id ?? input.id };
-        await saveInputs(transaction, LAYOUTS, [layout], getNow());
+        await deleteRows(transaction, LAYOUTS.name, {
+          sql: 'areaId = ? AND id <> ?',
+          parameters: [input.areaId, input.id],
+        });
+        await saveInputs(transaction, LAYOUTS, [input], getNow());
       }),
     removeByArea: areaId =>
       database.write(transaction =>
