@@ -1,6 +1,6 @@
 import { formatArea, formatCount, formatNumber } from '../numberFormat';
 import {
-  divideRounded,
+  divideCeiling,
   FRACTION_DIGITS,
   toScaledBigInt,
 } from '../scaledInteger';
@@ -70,24 +70,18 @@ export function listLayoutAdvice(
   ].filter(advice => advice !== null);
 }
 
-/** A box holds whole tiles and its printed coverage is rounded, so this rounds to the nearest tile. */
-function countTilesPerBox(boxes: EstimateBoxes): number {
-  const coverage =
-    toScaledBigInt(boxes.boxCoverageM2, FRACTION_DIGITS.typedArea) *
-    SQUARE_UNITS_PER_COVERAGE_STEP;
-  const tileArea = BigInt(
-    toUnits(boxes.tileLengthMm) * toUnits(boxes.tileWidthMm),
-  );
-  return Math.max(1, Number(divideRounded(coverage, tileArea)));
-}
-
 /** Warns when the boxes hold fewer tiles than the layouts of the estimate's areas need together. */
 export function checkBoxShortage(
   boxes: EstimateBoxes,
   requiredTileCounts: readonly number[],
 ): LayoutAdvice | null {
-  const tilesPerBox = countTilesPerBox(boxes);
-  const boxedCount = boxes.boxCount * tilesPerBox;
+  const boxCoverage =
+    toScaledBigInt(boxes.boxCoverageM2, FRACTION_DIGITS.typedArea) *
+    SQUARE_UNITS_PER_COVERAGE_STEP;
+  const tileArea = BigInt(
+    toUnits(boxes.tileLengthMm) * toUnits(boxes.tileWidthMm),
+  );
+  const boxedCount = Number((BigInt(boxes.boxCount) * boxCoverage) / tileArea);
   const requiredCount = requiredTileCounts.reduce(
     (sum, count) => sum + count,
     0,
@@ -95,7 +89,9 @@ export function checkBoxShortage(
   if (requiredCount <= boxedCount) {
     return null;
   }
-  const extraBoxCount = Math.ceil((requiredCount - boxedCount) / tilesPerBox);
+  const extraBoxCount =
+    Number(divideCeiling(BigInt(requiredCount) * tileArea, boxCoverage)) -
+    boxes.boxCount;
   const subject =
     requiredTileCounts.length === 1 ? 'The layout needs' : 'The layouts need';
   return {

@@ -25,14 +25,16 @@ function compareLetters(first: string, second: string): number {
   );
 }
 
-/** Equal for pieces that are marked out alike in whole millimetres. */
+/** Equal for rectangles of one size in whole millimetres, and for identical notched pieces. */
 function getPieceKey(grid: Grid, piece: Piece): string {
+  if (piece.notches.length > 0) {
+    return JSON.stringify([piece.length, piece.width, piece.notches]);
+  }
   const formatSize = (size: number, tileSize: number): string =>
     size === tileSize ? 'uncut' : String(Math.floor(toMillimetres(size)));
   return JSON.stringify([
     formatSize(piece.length, grid.x.tileSize),
     formatSize(piece.width, grid.y.tileSize),
-    piece.notches,
   ]);
 }
 

@@ -1,5 +1,6 @@
 import type { LayoutObjective } from '../types';
 import { listXCandidates, listYCandidates } from './candidates';
+import { getElement } from './geometry';
 import { createGrid, toSurfaceOrigin, type Grid, type Point } from './grid';
 import { countPairs, pairPieces } from './pairing';
 import { planLayout } from './planLayout';
@@ -10,6 +11,17 @@ import type { LayoutInputWithoutOrigin, LayoutPlan } from './types';
 interface Candidate extends Point {
   rows: Row[];
   asymmetry: number;
+}
+
+interface Balance {
+  cutScore: number;
+  asymmetry: number;
+}
+
+interface TileEstimate {
+  candidate: Candidate;
+  positionCount: number;
+  lowerBound: number;
 }
 
 function listCandidates(grid: Grid): Candidate[] {
@@ -26,67 +38,87 @@ function listCandidates(grid: Grid): Candidate[] {
   });
 }
 
-function keepLowest(
-  candidates: readonly Candidate[],
-  getCost: (candidate: Candidate) => number,
-): Candidate[] {
-  const costs = candidates.map(getCost);
-  const lowestCost = costs.reduce((lowest, cost) => Math.min(lowest, cost));
-  return candidates.filter((_, index) => costs[index] === lowestCost);
-}
-
 /** The smallest cut as a fraction of its tile side, times the tile's area to stay an integer. */
 function scoreSmallestCut(grid: Grid, { rows, x }: Candidate): number {
   const { length, width } = findSmallestCuts(grid, rows, x);
   return Math.min(length * grid.y.tileSize, width * grid.x.tileSize);
 }
 
+function measureBalance(grid: Grid, candidate: Candidate): Balance {
+  return {
+    cutScore: scoreSmallestCut(grid, candidate),
+    asymmetry: candidate.asymmetry,
+  };
+}
+
+/** Negative when `first` is the better balanced. */
+function compareBalance(first: Balance, second: Balance): number {
+  return second.cutScore - first.cutScore || first.asymmetry - second.asymmetry;
+}
+
 function keepBestBalanced(
   grid: Grid,
   candidates: readonly Candidate[],
 ): Candidate[] {
-  return keepLowest(
-    keepLowest(candidates, candidate => -scoreSmallestCut(grid, candidate)),
-    candidate => candidate.asymmetry,
+  const balances = candidates.map(candidate => measureBalance(grid, candidate));
+  const best = balances.reduce((first, second) =>
+    compareBalance(first, second) <= 0 ? first : second,
+  );
+  return candidates.filter(
+    (_, index) => compareBalance(getElement(balances, index), best) === 0,
   );
 }
 
-/** Pairing is the costly step, so it runs only where a lower bound leaves a chance. */
-function keepFewestTiles(
+function estimateTileCount(grid: Grid, candidate: Candidate): TileEstimate {
+  const { fullCount, irregularCount, rectangleCount, largeRectangleCount } =
+    countPositions(grid, candidate.rows, candidate.x);
+  const unsharedCount = fullCount + irregularCount;
+  return {
+    candidate,
+    positionCount: unsharedCount + rectangleCount,
+    lowerBound:
+      unsharedCount +
+      Math.max(largeRectangleCount, Math.ceil(rectangleCount / 2)),
+  };
+}
+
+/** Exact up to `maxTileCount`. Otherwise it returns some larger count. */
+function countRequiredTiles(
+  grid: Grid,
+  { candidate, positionCount, lowerBound }: TileEstimate,
+  maxTileCount: number,
+): number {
+  if (lowerBound > maxTileCount) {
+    return lowerBound;
+  }
+  const groups = listRectangleGroups(grid, candidate.rows, candidate.x);
+  const minimumPairCount = Math.max(1, positionCount - maxTileCount);
+  return positionCount - countPairs(pairPieces(grid, groups, minimumPairCount));
+}
+
+/** Balance breaks ties. Pairing is the costly step, so it runs only where a lower bound leaves a chance. */
+function findFewestTiles(
   grid: Grid,
   candidates: readonly Candidate[],
-): Candidate[] {
-  const estimates = candidates.map(candidate => {
-    const counts = countPositions(grid, candidate.rows, candidate.x);
-    const unsharedCount = counts.fullCount + counts.irregularCount;
-    return {
-      candidate,
-      positionCount: unsharedCount + counts.rectangleCount,
-      lowerBound:
-        unsharedCount +
-        Math.max(
-          counts.largeRectangleCount,
-          Math.ceil(counts.rectangleCount / 2),
-        ),
-    };
-  });
-  estimates.sort((first, second) => first.lowerBound - second.lowerBound);
-
-  let fewestCount = Infinity;
-  let best: Candidate[] = [];
-  for (const { candidate, positionCount, lowerBound } of estimates) {
-    if (lowerBound > fewestCount) {
+): Candidate {
+  const estimates = candidates
+    .map(candidate => estimateTileCount(grid, candidate))
+    .sort((first, second) => first.lowerBound - second.lowerBound);
+  let best = getElement(estimates, 0).candidate;
+  let bestBalance = measureBalance(grid, best);
+  let bestTileCount = Infinity;
+  for (const estimate of estimates) {
+    if (estimate.lowerBound > bestTileCount) {
       break;
     }
-    const groups = listRectangleGroups(grid, candidate.rows, candidate.x);
-    const minimumPairCount = Math.max(1, positionCount - fewestCount);
-    const tileCount =
-      positionCount - countPairs(pairPieces(grid, groups, minimumPairCount));
-    if (tileCount < fewestCount) {
-      fewestCount = tileCount;
-      best = [candidate];
-    } else if (tileCount === fewestCount) {
-      best.push(candidate);
+    const balance = measureBalance(grid, estimate.candidate);
+    const winsTie = compareBalance(balance, bestBalance) < 0;
+    const maxTileCount = winsTie ? bestTileCount : bestTileCount - 1;
+    const tileCount = countRequiredTiles(grid, estimate, maxTileCount);
+    if (tileCount <= maxTileCount) {
+      best = estimate.candidate;
+      bestBalance = balance;
+      bestTileCount = tileCount;
     }
   }
   return best;
@@ -99,12 +131,11 @@ export function findBestLayout(
 ): LayoutPlan {
   const grid = createGrid(input);
   const candidates = listCandidates(grid);
-  const finalists =
+  const best = findFewestTiles(
+    grid,
     objective === 'balanced_cuts'
-      ? keepFewestTiles(grid, keepBestBalanced(grid, candidates))
-      : keepBestBalanced(grid, keepFewestTiles(grid, candidates));
-  const nearestToCorner = finalists.reduce((best, candidate) =>
-    candidate.x + candidate.y < best.x + best.y ? candidate : best,
+      ? keepBestBalanced(grid, candidates)
+      : candidates,
   );
-  return planLayout({ ...input, ...toSurfaceOrigin(grid, nearestToCorner) });
+  return planLayout({ ...input, ...toSurfaceOrigin(grid, best) });
 }

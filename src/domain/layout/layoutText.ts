@@ -39,6 +39,19 @@ export function formatCutSize(entry: CutListEntry, input: LayoutInput): string {
   return `${formatSide(entry.lengthMm, input.tileLengthMm)} × ${formatSide(entry.widthMm, input.tileWidthMm)} mm`;
 }
 
+/** Rounds both sides of an opening outwards, so that it clears the obstacle. */
+function formatOpening(
+  start: number,
+  end: number,
+  isMeasuredFromEnd: boolean,
+): string {
+  return formatNumber(
+    isMeasuredFromEnd
+      ? Math.ceil(toMillimetres(end - start))
+      : Math.ceil(toMillimetres(end)) - Math.floor(toMillimetres(start)),
+  );
+}
+
 function describeNotch(
   notch: Rectangle,
   piece: Rectangle,
@@ -57,12 +70,9 @@ function describeNotch(
     atLeft && 'left',
     atRight && 'right',
   ].filter(Boolean);
-  // The opening rounds outwards, so that it clears the obstacle.
-  const formatOpening = (units: number): string =>
-    formatNumber(Math.ceil(toMillimetres(units)));
   const formatOffset = (units: number, side: string): string =>
     `${formatCutMm(toMillimetres(units))} mm from the ${side}`;
-  const size = `${formatOpening(notch.maxX - notch.minX)} wide × ${formatOpening(notch.maxY - notch.minY)} mm high`;
+  const size = `${formatOpening(notch.minX, notch.maxX, atRight)} wide × ${formatOpening(notch.minY, notch.maxY, atHigh)} mm high`;
   const location = `${sides.join(' ')} ${sides.length > 1 ? 'corner' : 'edge'}`;
   return [
     sides.length === 0 ? `Hole ${size}` : `Notch ${size} at the ${location}`,

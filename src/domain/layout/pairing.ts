@@ -17,6 +17,22 @@ export interface Pair<Group> {
   axis: TileAxis;
 }
 
+/** A piece group as one axis sees it. */
+interface Offer<Group> {
+  group: Group;
+  size: number;
+}
+
+interface AxisPairing<Group> {
+  axis: TileAxis;
+  /** The tile side less one kerf. */
+  usableSize: number;
+  /** In ascending order of size. */
+  offers: Offer<Group>[];
+  pairs: Pair<Group>[];
+  pairCount: number;
+}
+
 /** Enough to try both axes for each of ten corner pieces. */
 const MAX_SEARCH_STEPS = 2048;
 
@@ -26,43 +42,74 @@ export function countPairs(pairs: readonly Pair<PieceGroup>[]): number {
 
 /** Pairs the largest piece with the smallest where they fit, which gives the most pairs on one axis. */
 function pairAlongAxis<Group extends PieceGroup>(
-  ascendingGroups: readonly Group[],
   axis: TileAxis,
   usableSize: number,
-): Pair<Group>[] {
+  offers: Offer<Group>[],
+): AxisPairing<Group> {
   const pairs: Pair<Group>[] = [];
+  let pairCount = 0;
   let smallerIndex = 0;
   let smallerUsedCount = 0;
-  let largerIndex = ascendingGroups.length - 1;
-  let largerUsedCount = 0;
-  while (smallerIndex <= largerIndex) {
-    const smaller = getElement(ascendingGroups, smallerIndex);
-    const larger = getElement(ascendingGroups, largerIndex);
-    const fits = smaller[axis] + larger[axis] <= usableSize;
-    const isLastGroup = smallerIndex === largerIndex;
-    const count = isLastGroup
-      ? Math.floor((smaller.count - smallerUsedCount - largerUsedCount) / 2)
-      : Math.min(
-          smaller.count - smallerUsedCount,
-          larger.count - largerUsedCount,
-        );
-    if (fits && count > 0) {
-      pairs.push({ larger, smaller, count, axis });
+  for (let index = offers.length - 1; index >= smallerIndex; index -= 1) {
+    const larger = getElement(offers, index);
+    let remainingCount = larger.group.count;
+    while (remainingCount > 0 && smallerIndex <= index) {
+      const smaller = getElement(offers, smallerIndex);
+      if (smaller.size + larger.size > usableSize) {
+        break;
+      }
+      const count =
+        smaller === larger
+          ? Math.floor((remainingCount - smallerUsedCount) / 2)
+          : Math.min(remainingCount, smaller.group.count - smallerUsedCount);
+      if (count > 0) {
+        pairs.push({
+          larger: larger.group,
+          smaller: smaller.group,
+          count,
+          axis,
+        });
+      }
+      pairCount += count;
+      remainingCount -= count;
       smallerUsedCount += count;
-      largerUsedCount += count;
-    }
-    if (smallerUsedCount === smaller.count) {
-      smallerIndex += 1;
-      smallerUsedCount = 0;
-    }
-    if (!fits || isLastGroup || largerUsedCount === larger.count) {
-      largerIndex -= 1;
-      largerUsedCount = 0;
+      if (smaller === larger || smallerUsedCount === smaller.group.count) {
+        smallerIndex += 1;
+        smallerUsedCount = 0;
+      }
     }
   }
-  return pairs;
+  return { axis, usableSize, offers, pairs, pairCount };
 }
 
+function createAxisPairing<Group extends PieceGroup>(
+  groups: readonly Group[],
+  axis: TileAxis,
+  usableSize: number,
+): AxisPairing<Group> {
+  const offers: Offer<Group>[] = [];
+  for (const group of groups) {
+    const size = axis === 'length' ? group.length : group.width;
+    if (size < usableSize) {
+      offers.push({ group, size });
+    }
+  }
+  offers.sort((first, second) => first.size - second.size);
+  return pairAlongAxis(axis, usableSize, offers);
+}
+
+function withdrawGroup<Group extends PieceGroup>(
+  { axis, usableSize, offers }: AxisPairing<Group>,
+  group: Group,
+): AxisPairing<Group> {
+  return pairAlongAxis(
+    axis,
+    usableSize,
+    offers.filter(offer => offer.group !== group),
+  );
+}
+
+/** Prefers the smaller piece of a pair, whose withdrawal is more likely to lower the bound. */
 function findGroupInBoth<Group>(
   lengthPairs: readonly Pair<Group>[],
   widthPairs: readonly Pair<Group>[],
@@ -71,15 +118,10 @@ function findGroupInBoth<Group>(
   for (const pair of lengthPairs) {
     usedGroups.add(pair.larger).add(pair.smaller);
   }
-  for (const { larger, smaller } of widthPairs) {
-    if (usedGroups.has(smaller)) {
-      return smaller;
-    }
-    if (usedGroups.has(larger)) {
-      return larger;
-    }
-  }
-  return undefined;
+  return (
+    widthPairs.find(pair => usedGroups.has(pair.smaller))?.smaller ??
+    widthPairs.find(pair => usedGroups.has(pair.larger))?.larger
+  );
 }
 
 /**
@@ -92,42 +134,34 @@ export function pairPieces<Group extends PieceGroup>(
   groups: readonly Group[],
   minimumPairCount: number = 1,
 ): Pair<Group>[] {
-  const usableLength = grid.x.tileSize - grid.kerf;
-  const usableWidth = grid.y.tileSize - grid.kerf;
-  const pieceCount = groups.reduce((sum, group) => sum + group.count, 0);
   let bestPairs: Pair<Group>[] = [];
   let targetCount = minimumPairCount;
   let stepCount = 0;
 
-  function searchPairs(byLength: Group[], byWidth: Group[]): void {
-    if (stepCount >= MAX_SEARCH_STEPS || 2 * targetCount > pieceCount) {
-      return;
-    }
+  function searchPairs(
+    byLength: AxisPairing<Group>,
+    byWidth: AxisPairing<Group>,
+  ): void {
     stepCount += 1;
-    const lengthPairs = pairAlongAxis(byLength, 'length', usableLength);
-    const widthPairs = pairAlongAxis(byWidth, 'width', usableWidth);
-    const upperBound = countPairs(lengthPairs) + countPairs(widthPairs);
-    if (upperBound < targetCount) {
+    const upperBound = byLength.pairCount + byWidth.pairCount;
+    if (upperBound < targetCount || stepCount > MAX_SEARCH_STEPS) {
       return;
     }
-    const corner = findGroupInBoth(lengthPairs, widthPairs);
-    if (corner) {
-      const isOtherGroup = (group: Group): boolean => group !== corner;
-      searchPairs(byLength, byWidth.filter(isOtherGroup));
-      searchPairs(byLength.filter(isOtherGroup), byWidth);
-    } else {
-      bestPairs = [...lengthPairs, ...widthPairs];
+    const corner = findGroupInBoth(byLength.pairs, byWidth.pairs);
+    if (!corner) {
+      bestPairs = [...byLength.pairs, ...byWidth.pairs];
       targetCount = upperBound + 1;
+      return;
+    }
+    searchPairs(byLength, withdrawGroup(byWidth, corner));
+    if (upperBound >= targetCount) {
+      searchPairs(withdrawGroup(byLength, corner), byWidth);
     }
   }
 
   searchPairs(
-    groups
-      .filter(group => group.length < usableLength)
-      .sort((first, second) => first.length - second.length),
-    groups
-      .filter(group => group.width < usableWidth)
-      .sort((first, second) => first.width - second.width),
+    createAxisPairing(groups, 'length', grid.x.tileSize - grid.kerf),
+    createAxisPairing(groups, 'width', grid.y.tileSize - grid.kerf),
   );
   return bestPairs;
 }

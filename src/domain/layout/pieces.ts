@@ -48,7 +48,7 @@ function createPiece(parts: Rectangle[], count: number): Piece {
   const box = findBoundingBox(parts);
   const notches = parts.length > 1 ? subtractRectangles(box, parts) : [];
   return {
-    parts,
+    parts: notches.length === 0 ? [box] : parts,
     count,
     length: box.maxX - box.minX,
     width: box.maxY - box.minY,

@@ -65,7 +65,7 @@ export function countPositions(
       rectangleCount += count;
       if (
         cutRun.length > halfLength &&
-        measurePieceWidth(grid, row, cutRun) > halfWidth
+        (!row.isCrossed || measurePieceWidth(grid, row, cutRun) > halfWidth)
       ) {
         largeRectangleCount += count;
       }
