@@ -76,6 +76,13 @@ function listBlockRectangles(
   );
 }
 
+function listCutRegions(grid: Grid, block: CutBlock): Rectangle[] {
+  const { kind, box, xStrips } = block.cutRun.footprint;
+  return listBlockRectangles(grid, block).flatMap(rectangle =>
+    clipRectangles(kind === 'rectangle' ? [box] : xStrips, rectangle),
+  );
+}
+
 function listLabels(
   grid: Grid,
   blocks: readonly CutBlock[],
@@ -121,8 +128,7 @@ export function createLayoutDrawing(input: LayoutInput): LayoutDrawing {
     patternTiles: listPatternTiles(grid).map(toSurface),
     tiledRegions: grid.xStrips.map(toSurface),
     cutRegions: blocks
-      .flatMap(block => listBlockRectangles(grid, block))
-      .flatMap(rectangle => clipRectangles(grid.xStrips, rectangle))
+      .flatMap(block => listCutRegions(grid, block))
       .map(toSurface),
     labels: listLabels(grid, blocks).map(({ letter, box }) => ({
       letter,

@@ -23,6 +23,8 @@ export interface CutRun {
   footprint: Footprint;
   /** The extent along x of what remains of each tile. */
   length: number;
+  /** Two pieces of this length do not fit in one tile. */
+  isLong: boolean;
 }
 
 /** The contents of one row. They hold for every row that overlaps the same bands. */
@@ -30,6 +32,9 @@ export interface RowProfile {
   fullCount: number;
   /** Notched, holed and split positions. */
   irregularCount: number;
+  rectangleCount: number;
+  /** Rectangular pieces over half the tile length. */
+  longRectangleCount: number;
   /** The tile length when no piece is cut along x. */
   smallestLength: number;
   /** The strips that determine the widths of the row's pieces. */
@@ -81,8 +86,9 @@ function addCutRun(
   profile: RowProfile,
   run: Run,
   footprint: Footprint,
-  tileLength: number,
+  grid: Grid,
 ): void {
+  const tileLength = grid.x.tileSize;
   for (const { minX, maxX } of footprint.xStrips) {
     const legLength = measureOverlap(minX, maxX, run.start, tileLength);
     profile.smallestLength = Math.min(profile.smallestLength, legLength);
@@ -94,10 +100,13 @@ function addCutRun(
   }
   const { minX, maxX } = footprint.box;
   const length = measureOverlap(minX, maxX, run.start, tileLength);
-  const cutRun = { run, footprint, length };
+  const isLong = 2 * length + grid.kerf > tileLength;
+  const cutRun = { run, footprint, length, isLong };
   profile.cutRuns.push(cutRun);
   if (footprint.kind === 'rectangle') {
     profile.rectangleRuns.push(cutRun);
+    profile.rectangleCount += run.count;
+    profile.longRectangleCount += isLong ? run.count : 0;
   } else {
     profile.irregularCount += run.count;
   }
@@ -111,6 +120,8 @@ function createProfile(
   const profile: RowProfile = {
     fullCount: 0,
     irregularCount: 0,
+    rectangleCount: 0,
+    longRectangleCount: 0,
     smallestLength: grid.x.tileSize,
     yStrips: [],
     cutRuns: [],
@@ -121,7 +132,7 @@ function createProfile(
     if (footprint?.kind === 'full') {
       profile.fullCount += run.count;
     } else if (footprint) {
-      addCutRun(profile, run, footprint, grid.x.tileSize);
+      addCutRun(profile, run, footprint, grid);
     }
   }
   return profile;

@@ -1,7 +1,7 @@
 import { measureOverlap } from './geometry';
 import type { Grid } from './grid';
 import type { PieceGroup } from './pairing';
-import type { CutRun, Row } from './rowScanner';
+import type { CutRun, Row, RowProfile } from './rowScanner';
 
 /** The smallest piece or leg along each axis. It is the tile size where nothing is cut. */
 export interface SmallestCuts {
@@ -45,13 +45,26 @@ function measurePieceWidth(grid: Grid, row: Row, cutRun: CutRun): number {
   return measureOverlap(minY, maxY, row.start, grid.y.tileSize);
 }
 
+function countLargeRectangles(
+  grid: Grid,
+  row: Row,
+  profile: RowProfile,
+): number {
+  const halfWidth = (grid.y.tileSize - grid.kerf) / 2;
+  let count = 0;
+  for (const cutRun of profile.rectangleRuns) {
+    if (cutRun.isLong && measurePieceWidth(grid, row, cutRun) > halfWidth) {
+      count += cutRun.run.count;
+    }
+  }
+  return count;
+}
+
 export function countPositions(
   grid: Grid,
   rows: readonly Row[],
   originX: number,
 ): PositionCounts {
-  const halfLength = (grid.x.tileSize - grid.kerf) / 2;
-  const halfWidth = (grid.y.tileSize - grid.kerf) / 2;
   let fullCount = 0;
   let irregularCount = 0;
   let rectangleCount = 0;
@@ -60,16 +73,10 @@ export function countPositions(
     const profile = row.getProfile(originX);
     fullCount += row.count * profile.fullCount;
     irregularCount += row.count * profile.irregularCount;
-    for (const cutRun of profile.rectangleRuns) {
-      const count = row.count * cutRun.run.count;
-      rectangleCount += count;
-      if (
-        cutRun.length > halfLength &&
-        (!row.isCrossed || measurePieceWidth(grid, row, cutRun) > halfWidth)
-      ) {
-        largeRectangleCount += count;
-      }
-    }
+    rectangleCount += row.count * profile.rectangleCount;
+    largeRectangleCount += row.isCrossed
+      ? countLargeRectangles(grid, row, profile)
+      : row.count * profile.longRectangleCount;
   }
   return { fullCount, irregularCount, rectangleCount, largeRectangleCount };
 }
