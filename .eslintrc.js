@@ -45,6 +45,7 @@ module.exports = {
   },
   rules: {
     'no-void': 'off',
+    'react/react-in-jsx-scope': 'off',
     '@typescript-eslint/consistent-type-imports': 'error',
     '@typescript-eslint/no-unused-vars': [
       'error',
@@ -68,6 +69,7 @@ module.exports = {
       files: TEST_FILES,
       env: { jest: true, node: true },
       rules: {
+        '@typescript-eslint/no-require-imports': 'off',
         'jest/expect-expect': [
           'error',
           { assertFunctionNames: ['expect*', 'fc.assert'] },

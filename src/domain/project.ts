@@ -1,5 +1,8 @@
 import { PROJECT_STAGES, type Project, type ProjectStage } from './types';
 
+/** What a form needs to link to a project and name it. */
+export type ProjectReference = Pick<Project, 'id' | 'title' | 'clientName'>;
+
 export const PROJECT_STAGE_LABELS: Record<ProjectStage, string> = {
   site_review: 'Site review',
   measured: 'Measured',

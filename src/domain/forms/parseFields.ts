@@ -34,7 +34,7 @@ export function parseFields<
   const parsed: Partial<Record<keyof Values, unknown>> = { ...values };
   const errors: FieldErrors<Values> = {};
   for (const name of Object.keys(parsers) as (keyof Values)[]) {
-    const parser: FieldParsers<Values>[keyof Values] = parsers[name];
+    const parser = (parsers as FieldParsers<Values>)[name];
     const result = parser?.(values[name]);
     if (result?.ok) {
       parsed[name] = result.value;

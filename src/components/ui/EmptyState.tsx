@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ToneName } from '../../theme/colors';
+import { radius, spacing } from '../../theme/tokens';
+import { Button } from './Button';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { RunningBond } from './RunningBond';
+import { Text } from './Text';
+
+export interface EmptyStateProps {
+  title: string;
+  message: string;
+  actionLabel: string;
+  onAction: () => void;
+  /** Replaces the tile drawing. */
+  icon?: IconName;
+  tone?: ToneName;
+  /** A second action, below the main one. */
+  children?: ReactNode;
+}
+
+function getTileOpacity(rowIndex: number, columnIndex: number): number {
+  return rowIndex === 1 && columnIndex === 2 ? 1 : 0.14;
+}
+
+export function EmptyState({
+  title,
+  message,
+  actionLabel,
+  onAction,
+  icon,
+  tone,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <Card style={styles.card}>
+        {icon ? (
+          <IconTile icon={icon} tone={tone} />
+        ) : (
+          <View style={styles.drawing}>
+            <RunningBond
+              rowCount={4}
+              columnCount={3}
+              tileLength={40}
+              tileWidth={19}
+              color="primary"
+              getOpacity={getTileOpacity}
+            />
+          </View>
+        )}
+        <View style={styles.texts}>
+          <Text role="heading" variant="heading" align="center">
+            {title}
+          </Text>
+          <Text color="muted" align="center">
+            {message}
+          </Text>
+        </View>
+        <View style={styles.actions}>
+          <Button label={actionLabel} onPress={onAction} />
+          {children}
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.l },
+  card: { alignItems: 'center', gap: spacing.l, padding: spacing.xl },
+  drawing: {
+    width: 128,
+    height: 88,
+    overflow: 'hidden',
+    borderRadius: radius.smallCard,
+  },
+  texts: { gap: spacing.xs, maxWidth: 280 },
+  actions: { minWidth: 180, maxWidth: '100%', gap: spacing.s },
+});

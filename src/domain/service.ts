@@ -1,0 +1,16 @@
+import { formatMoney } from './numberFormat';
+import type { Service } from './types';
+
+export function describeServiceRates({
+  laborRateMinor,
+  materialRateMinor,
+  currencyCode,
+}: Service): string {
+  const rates = [
+    laborRateMinor !== null &&
+      `Labor ${formatMoney(laborRateMinor, currencyCode)}/m²`,
+    materialRateMinor !== null &&
+      `Material ${formatMoney(materialRateMinor, currencyCode)}/m²`,
+  ];
+  return rates.filter(Boolean).join(' · ') || 'No price entered';
+}
