@@ -1,0 +1,29 @@
+import initSqlJs from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import type { SqlConnection } from '../../src/data/SqlConnection';
+import { createSqlJsConnection } from '../sqlJsConnection';
+
+const FILE_NAME = 'tilewright.db';
+
+/** SQLite as WebAssembly, persisted in the browser's private file system. */
+export async function openBrowserDatabase(): Promise<SqlConnection> {
+  const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
+  const directory = await navigator.storage.getDirectory();
+  const fileHandle = await directory.getFileHandle(FILE_NAME, { create: true });
+  const file = await fileHandle.getFile();
+  const database = new Database(new Uint8Array(await file.arrayBuffer()));
+  const connection = createSqlJsConnection(database);
+
+  return {
+    async execute(sql, parameters) {
+      const rows = await connection.execute(sql, parameters);
+      // export() reopens the database, which would abort an open transaction.
+      if (sql === 'COMMIT') {
+        const stream = await fileHandle.createWritable();
+        await stream.write(new Uint8Array(database.export()));
+        await stream.close();
+      }
+      return rows;
+    },
+  };
+}
