@@ -63,6 +63,7 @@ export function SheetFrame({
     <View style={styles.overlay}>
       <Scrim opacity={progress} onDismiss={dismissSheet} />
       <KeyboardAvoider
+        bottomInset={insets.bottom}
         style={[styles.anchor, { paddingTop: insets.top + spacing.xl }]}
       >
         <Animated.View

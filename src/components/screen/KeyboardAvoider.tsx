@@ -5,24 +5,24 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface KeyboardAvoiderProps {
+  /** The inset that the content already pads for, which the keyboard covers. */
+  bottomInset?: number;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Pads on both platforms, since Android 15 no longer resizes the window. It must start at the window's top. */
 export function KeyboardAvoider({
+  bottomInset = 0,
   style,
   children,
 }: KeyboardAvoiderProps): ReactElement {
-  // The content already pads for the bottom inset, which the keyboard covers.
-  const offset = -useSafeAreaInsets().bottom;
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={offset}
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, style]}
     >
       {children}

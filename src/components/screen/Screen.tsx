@@ -28,7 +28,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoider style={styles.screen}>
+    <KeyboardAvoider bottomInset={insets.bottom} style={styles.screen}>
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <View style={styles.side}>
           <IconButton icon="chevron-left" label="Back" onPress={onBack} />
