@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
-import { TabScreen } from '../../../components/screen/TabScreen';
-import { MenuRow } from '../../../components/ui/MenuRow';
-import { Section } from '../../../components/ui/Section';
+import { useSettings } from '../../../contexts/SettingsContext';
+import { useQuery, type Read } from '../../../hooks/useQuery';
 import type { TabScreenProps } from '../../../navigation/types';
+import { MoreView, type MenuCounts } from './MoreScreen.view';
+
+const readMenuCounts: Read<MenuCounts> = async ({ services, inquiries }) => ({
+  serviceCount: (await services.list()).length,
+  newInquiryCount: (await inquiries.countByStatus()).new,
+});
 
 export function MoreScreen({
   navigation,
 }: TabScreenProps<'More'>): ReactElement {
   return (
-    <TabScreen title="More">
-      <Section isList>
-        <MenuRow
-          label="Services"
-          onPress={() => navigation.navigate('ServiceList')}
-        />
-      </Section>
-    </TabScreen>
+    <MoreView
+      query={useQuery(readMenuCounts)}
+      currencyCode={useSettings().settings.currencyCode}
+      onOpen={route => navigation.navigate(route)}
+    />
   );
 }

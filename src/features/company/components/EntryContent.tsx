@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/ui/Badge';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Text } from '../../../components/ui/Text';
+import { spacing } from '../../../theme/tokens';
+
+export interface EntryListProps<Entry> {
+  entries: Entry[];
+  isEditing: boolean;
+  onEdit: (entry: Entry) => void;
+  onDelete: (entry: Entry) => void;
+}
+
+interface EntryContentProps {
+  /** Shown above the title, such as a year. */
+  overline?: string;
+  title: string;
+  text: string;
+  isSample: boolean;
+  isEditing: boolean;
+  onEdit: () => void;
+  onDelete: () => void;
+}
+
+/** The texts of a milestone or role, with its buttons in edit mode. */
+export function EntryContent({
+  overline,
+  title,
+  text,
+  isSample,
+  isEditing,
+  onEdit,
+  onDelete,
+}: EntryContentProps): ReactElement {
+  return (
+    <View style={styles.content}>
+      <View style={styles.texts}>
+        {overline !== undefined && (
+          <Text variant="label" color="primary" isTabular>
+            {overline}
+          </Text>
+        )}
+        <Text variant="rowTitle">{title}</Text>
+        {text !== '' && <Text color="muted">{text}</Text>}
+      </View>
+      {isSample && !isEditing && <Badge label="Sample" tone="neutral" />}
+      {isEditing && (
+        <View style={styles.buttons}>
+          <IconButton
+            variant="tinted"
+            icon="pencil-outline"
+            label={`Edit ${title}`}
+            onPress={onEdit}
+          />
+          <IconButton
+            variant="muted"
+            icon="delete-outline"
+            label={`Delete ${title}`}
+            onPress={onDelete}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.s,
+    paddingBottom: spacing.l,
+  },
+  texts: { flex: 1, gap: 2 },
+  buttons: { flexDirection: 'row', marginRight: -spacing.s },
+});
