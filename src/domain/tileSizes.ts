@@ -3,17 +3,22 @@ export interface TileSize {
   tileWidthMm: number;
 }
 
+export interface CommonTileSize extends TileSize {
+  /** A starting value: the coverage varies by manufacturer. */
+  usualBoxCoverageM2: number;
+}
+
 /** Most used first. */
-export const COMMON_TILE_SIZES: readonly TileSize[] = [
-  { tileLengthMm: 600, tileWidthMm: 300 },
-  { tileLengthMm: 600, tileWidthMm: 600 },
-  { tileLengthMm: 200, tileWidthMm: 100 },
-  { tileLengthMm: 1200, tileWidthMm: 600 },
-  { tileLengthMm: 300, tileWidthMm: 300 },
-  { tileLengthMm: 1200, tileWidthMm: 200 },
-  { tileLengthMm: 800, tileWidthMm: 800 },
-  { tileLengthMm: 450, tileWidthMm: 450 },
-  { tileLengthMm: 150, tileWidthMm: 75 },
+export const COMMON_TILE_SIZES: readonly CommonTileSize[] = [
+  { tileLengthMm: 600, tileWidthMm: 300, usualBoxCoverageM2: 1.44 },
+  { tileLengthMm: 600, tileWidthMm: 600, usualBoxCoverageM2: 1.44 },
+  { tileLengthMm: 200, tileWidthMm: 100, usualBoxCoverageM2: 1 },
+  { tileLengthMm: 1200, tileWidthMm: 600, usualBoxCoverageM2: 1.44 },
+  { tileLengthMm: 300, tileWidthMm: 300, usualBoxCoverageM2: 0.99 },
+  { tileLengthMm: 1200, tileWidthMm: 200, usualBoxCoverageM2: 1.2 },
+  { tileLengthMm: 800, tileWidthMm: 800, usualBoxCoverageM2: 1.28 },
+  { tileLengthMm: 450, tileWidthMm: 450, usualBoxCoverageM2: 1.215 },
+  { tileLengthMm: 150, tileWidthMm: 75, usualBoxCoverageM2: 0.99 },
 ];
 
 /** "600 × 300". */
