@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View, type DimensionValue } from 'react-native';
+import type { MaterialSummary } from '../../../../domain/types';
+import { createStylesHook } from '../../../../theme/createStylesHook';
+import { radius } from '../../../../theme/tokens';
+
+function toWidth(quantity: number, quantityNeeded: number): DimensionValue {
+  return `${quantity >= quantityNeeded ? 100 : (100 * quantity) / quantityNeeded}%`;
+}
+
+/** Decorative: the ordered and delivered shares of what a material needs. */
+export function SupplyBar({
+  material: { quantityNeeded, quantityOrdered, quantityDelivered },
+}: {
+  material: MaterialSummary;
+}): ReactElement {
+  const styles = useStyles();
+  const orderedWidth = toWidth(quantityOrdered, quantityNeeded);
+  const deliveredWidth = toWidth(quantityDelivered, quantityNeeded);
+  return (
+    <View aria-hidden style={styles.track}>
+      <View style={[styles.fill, styles.ordered, { width: orderedWidth }]} />
+      <View
+        style={[styles.fill, styles.delivered, { width: deliveredWidth }]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  track: {
+    height: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.divider,
+  },
+  fill: { position: 'absolute', height: '100%', borderRadius: radius.pill },
+  ordered: { backgroundColor: colors.primary },
+  delivered: { backgroundColor: colors.success },
+}));
