@@ -1,0 +1,23 @@
+import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
+import { LONG_NAME, noop } from '../../../../dev/stories/storyProps';
+import { buildRoom } from '../../../../test/records';
+import { RoomMenuView } from './RoomMenu.view';
+
+export default {
+  component: RoomMenuView,
+  args: {
+    renameStatus: 'idle',
+    onAddArea: noop,
+    onRename: noop,
+    onDelete: noop,
+    onClose: noop,
+  },
+} satisfies Meta<typeof RoomMenuView>;
+
+type Story = StoryObj<typeof RoomMenuView>;
+
+export const Typical: Story = { args: { room: buildRoom() } };
+
+export const LongText: Story = {
+  args: { room: buildRoom({ name: LONG_NAME }) },
+};

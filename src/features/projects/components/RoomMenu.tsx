@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import type { Room } from '../../../domain/types';
+import { useDeletion } from '../../../hooks/useDeletion';
+import { useSave } from '../../../hooks/useSave';
+import { RoomMenuView } from './RoomMenu.view';
+
+interface RoomMenuProps {
+  room: Room;
+  onAddArea: (roomId: string) => void;
+  onClose: () => void;
+}
+
+export function RoomMenu({
+  room,
+  onAddArea,
+  onClose,
+}: RoomMenuProps): ReactElement {
+  const { status, save } = useSave();
+  const deleteRecord = useDeletion();
+  return (
+    <RoomMenuView
+      room={room}
+      renameStatus={status}
+      onClose={onClose}
+      onRename={name =>
+        save(({ rooms }) => rooms.rename(room.id, name), onClose)
+      }
+      onAddArea={() => {
+        onClose();
+        onAddArea(room.id);
+      }}
+      onDelete={() => {
+        onClose();
+        void deleteRecord({
+          noun: 'room',
+          message: `Every area in ${room.name} will be deleted too, with any saved layout. Saved estimates and quotes keep their figures.`,
+          write: ({ rooms }) => rooms.remove(room.id),
+        });
+      }}
+    />
+  );
+}
