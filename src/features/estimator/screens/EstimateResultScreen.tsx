@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useToast } from '../../../contexts/ToastContext';
 import { calculateEstimate } from '../../../domain/estimate';
@@ -29,12 +30,15 @@ export function EstimateResultScreen({
 
   /** Back then leads to where estimating began, however many estimates followed. */
   function openHistory(projectId: string | undefined): void {
-    const routes = navigation
-      .getState()
-      .routes.filter(({ name }) => !ESTIMATE_ROUTE_NAMES.includes(name));
-    navigation.reset({
-      index: routes.length,
-      routes: [...routes, { name: 'CalculationList', params: { projectId } }],
+    navigation.dispatch(state => {
+      const routes = state.routes.filter(
+        ({ name }) => !ESTIMATE_ROUTE_NAMES.includes(name),
+      );
+      return CommonActions.reset({
+        ...state,
+        index: routes.length,
+        routes: [...routes, { name: 'CalculationList', params: { projectId } }],
+      });
     });
   }
 
