@@ -1,1 +1,7 @@
-export const quoteScreens = {};
+import { QuoteDetailScreen } from './screens/QuoteDetailScreen';
+import { QuoteFormScreen } from './screens/QuoteFormScreen';
+
+export const quoteScreens = {
+  QuoteDetail: QuoteDetailScreen,
+  QuoteForm: QuoteFormScreen,
+};

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { Badge } from '../../../components/ui/Badge';
+import { CheckRow } from '../../../components/ui/CheckRow';
+import { Section } from '../../../components/ui/Section';
+import { calculateEstimateAreaMm2 } from '../../../domain/estimate';
+import { formatArea, formatMoney } from '../../../domain/numberFormat';
+import {
+  hasPricesIn,
+  isEstimateOutdated,
+  listBilledEstimates,
+  type QuoteProject,
+} from '../../../domain/quoteEstimates';
+import type {
+  Calculation,
+  CurrencyCode,
+  QuoteLine,
+} from '../../../domain/types';
+
+interface EstimatesSectionProps {
+  project: QuoteProject;
+  lines: readonly QuoteLine[];
+  currencyCode: CurrencyCode;
+  onToggle: (estimate: Calculation, isBilled: boolean) => void;
+}
+
+function describeCost(
+  estimate: Calculation,
+  currencyCode: CurrencyCode,
+): string {
+  if (estimate.currencyCode !== currencyCode) {
+    return `Prices in ${estimate.currencyCode} are not copied`;
+  }
+  const { laborCostMinor, materialCostMinor } = estimate.results;
+  return hasPricesIn(estimate, currencyCode)
+    ? formatMoney(laborCostMinor + materialCostMinor, currencyCode)
+    : 'No price entered';
+}
+
+export function EstimatesSection({
+  project,
+  lines,
+  currencyCode,
+  onToggle,
+}: EstimatesSectionProps): ReactElement {
+  const billedEstimates = listBilledEstimates(project, lines);
+  return (
+    <Section title="Estimates">
+      {project.estimates.map(estimate => (
+        <CheckRow
+          key={estimate.id}
+          label={estimate.label}
+          description={[
+            formatArea(calculateEstimateAreaMm2(estimate.inputs.areas)),
+            describeCost(estimate, currencyCode),
+            isEstimateOutdated(estimate, project.areas) &&
+              'Measurements changed since',
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          value={billedEstimates.includes(estimate)}
+          onChange={isBilled => onToggle(estimate, isBilled)}
+          trailing={
+            estimate.isSample && <Badge label="Sample" tone="neutral" />
+          }
+        />
+      ))}
+    </Section>
+  );
+}
