@@ -11,6 +11,8 @@ import type {
 } from './types';
 import { validateLayoutInput } from './validation';
 
+const MAX_QUICK_CUTOUT_COUNT = 1;
+
 export const DEFAULT_LAYOUT_SETTINGS: LayoutSettings = {
   tileLengthMm: 600,
   tileWidthMm: 300,
@@ -30,6 +32,10 @@ export interface AreaLayout {
   plan: LayoutPlan;
 }
 
+export type AreaLayoutResult = FormResult<AreaLayout, LayoutInputWithoutOrigin>;
+
+type AreaShape = Pick<Area, 'lengthMm' | 'widthMm' | 'cutouts'>;
+
 function planForOriginMode(
   input: LayoutInput,
   originMode: LayoutSettings['originMode'],
@@ -48,23 +54,41 @@ function planForOriginMode(
   }
 }
 
-/** Plans `area` at its current measurements. */
-export function planAreaLayout(
-  area: Pick<Area, 'lengthMm' | 'widthMm' | 'cutouts'>,
+export function toLayoutInput(
+  area: AreaShape,
   settings: LayoutSettings,
-): FormResult<AreaLayout, LayoutInputWithoutOrigin> {
+): LayoutInput {
   const { originMode, ...tileSettings } = settings;
-  const input = {
+  return {
     ...tileSettings,
     surfaceLengthMm: area.lengthMm,
     surfaceWidthMm: area.widthMm,
     cutouts: area.cutouts,
   };
+}
+
+/** True where planning may take longer than a frame, so the screen should say so first. */
+export function isSlowToPlan(
+  area: AreaShape,
+  { originMode }: LayoutSettings,
+): boolean {
+  return (
+    area.cutouts.length > MAX_QUICK_CUTOUT_COUNT &&
+    (originMode === 'balanced_cuts' || originMode === 'fewest_tiles')
+  );
+}
+
+/** Plans `area` at its current measurements. */
+export function planAreaLayout(
+  area: AreaShape,
+  settings: LayoutSettings,
+): AreaLayoutResult {
+  const input = toLayoutInput(area, settings);
   const errors = validateLayoutInput(input);
   if (errors) {
     return { ok: false, errors };
   }
-  const plan = planForOriginMode(input, originMode);
+  const plan = planForOriginMode(input, settings.originMode);
   const { originXMm, originYMm } = plan;
   return {
     ok: true,

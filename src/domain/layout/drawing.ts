@@ -1,13 +1,14 @@
 import { createCutList } from './cutList';
 import {
   calculateArea,
+  listIndexes,
   clipRectangles,
   toRectangleMm,
   translateRectangle,
   transposeRectangle,
   type Rectangle,
 } from './geometry';
-import { createGrid, toGridOrigin, type Grid, type Point } from './grid';
+import { createGrid, toGridOrigin, type Grid } from './grid';
 import { listCutBlocks, type CutBlock } from './pieces';
 import { createRowScanner, getTileRectangle } from './rowScanner';
 import type { LayoutInput, RectangleMm } from './types';
@@ -24,10 +25,6 @@ export interface CutLabel {
 
 /** Everything is in surface coordinates. No array grows with the number of tiles beyond a fixed limit. */
 export interface LayoutDrawing {
-  /** The cell that repeats over the surface. */
-  patternCell: RectangleMm;
-  /** The tiles of that cell, relative to its corner. Offset tiles overhang it. */
-  patternTiles: RectangleMm[];
   /** The surface without its cutouts and gaps. */
   tiledRegions: RectangleMm[];
   /** The parts of `tiledRegions` that hold cut tiles, with the joints between them. */
@@ -36,25 +33,8 @@ export interface LayoutDrawing {
   labels: CutLabel[];
 }
 
-function listIndexes(count: number): number[] {
-  return Array.from({ length: count }, (_, index) => index);
-}
-
 function getPeriodY(grid: Grid): number {
   return grid.y.pitch * grid.rowOffsets.length;
-}
-
-function getPatternCell(grid: Grid, origin: Point): Rectangle {
-  const cell = { minX: 0, minY: 0, maxX: grid.x.pitch, maxY: getPeriodY(grid) };
-  return translateRectangle(cell, origin.x, origin.y);
-}
-
-function listPatternTiles(grid: Grid): Rectangle[] {
-  return grid.rowOffsets.flatMap((offset, phase) =>
-    (offset === 0 ? [0] : [offset - grid.x.pitch, offset]).map(x =>
-      getTileRectangle(grid, x, phase * grid.y.pitch),
-    ),
-  );
 }
 
 function listBlockRectangles(
@@ -124,8 +104,6 @@ export function createLayoutDrawing(input: LayoutInput): LayoutDrawing {
       grid.isTransposed ? transposeRectangle(rectangle) : rectangle,
     );
   return {
-    patternCell: toSurface(getPatternCell(grid, origin)),
-    patternTiles: listPatternTiles(grid).map(toSurface),
     tiledRegions: grid.xStrips.map(toSurface),
     cutRegions: blocks
       .flatMap(block => listCutRegions(grid, block))

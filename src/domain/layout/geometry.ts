@@ -62,6 +62,10 @@ export function getElement<Element>(
   return element;
 }
 
+export function listIndexes(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => index);
+}
+
 export function sortUnique(values: readonly number[]): number[] {
   return [...new Set(values)].sort((first, second) => first - second);
 }

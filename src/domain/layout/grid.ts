@@ -13,7 +13,7 @@ import {
 import type { LayoutInputWithoutOrigin, LayoutOrigin } from './types';
 import { applyPerimeterGap, validateLayoutInput } from './validation';
 
-const PHASE_COUNTS: Record<LayoutPattern, number> = {
+export const PHASE_COUNTS: Record<LayoutPattern, number> = {
   straight: 1,
   half_offset: 2,
   third_offset: 3,

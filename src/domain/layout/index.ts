@@ -5,9 +5,12 @@ export {
 } from './advice';
 export {
   DEFAULT_LAYOUT_SETTINGS,
+  isSlowToPlan,
   moveOrigin,
   planAreaLayout,
+  toLayoutInput,
   type AreaLayout,
+  type AreaLayoutResult,
 } from './areaLayout';
 export { listChalkLines, type ChalkLine } from './chalkLines';
 export {
@@ -16,8 +19,11 @@ export {
   type LayoutDrawing,
 } from './drawing';
 export { findBestLayout } from './findBestLayout';
+export { PHASE_COUNTS } from './grid';
+export { listJoints, type Joints, type SegmentMm } from './joints';
 export {
   describeChalkLine,
+  describeDrawing,
   describeNotches,
   describeSharedTile,
   formatChalkDistance,
@@ -25,6 +31,19 @@ export {
   formatCutSize,
   formatLayoutText,
 } from './layoutText';
+export {
+  checkEstimateBoxes,
+  createEstimateDraft,
+  EMPTY_DRAFT,
+  findLatestEstimate,
+  isDraftChanged,
+  isSameSettings,
+  toStoredDraft,
+  type LayoutDraft,
+  type PlannedArea,
+  type PlannedDraft,
+  type StoredArea,
+} from './layoutDraft';
 export { planLayout } from './planLayout';
 export type * from './types';
 export {

@@ -135,6 +135,24 @@ function describeSetup(input: LayoutInput, surface: Surface): string[] {
   ];
 }
 
+/** What the drawing shows, for a screen reader. */
+export function describeDrawing(
+  { input, plan }: AreaLayout,
+  surface: Surface,
+): string {
+  return [
+    'Layout drawing',
+    ...describeSetup(input, surface),
+    ...(input.cutouts.length > 0
+      ? [formatCount(input.cutouts.length, 'cutout')]
+      : []),
+    `${formatCount(plan.fullTileCount, 'whole tile')} and ${formatCount(plan.cutTileCount, 'cut tile')}`,
+    ...listChalkLines(input).map(
+      line => `Chalk line ${describeChalkLine(line, surface)}`,
+    ),
+  ].join('. ');
+}
+
 function formatSection(heading: string, lines: readonly string[]): string[] {
   return lines.length === 0 ? [] : [[heading, ...lines].join('\n')];
 }

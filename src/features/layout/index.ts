@@ -1,1 +1,3 @@
-export const layoutScreens = {};
+import { LayoutPlannerScreen } from './screens/LayoutPlannerScreen';
+
+export const layoutScreens = { LayoutPlanner: LayoutPlannerScreen };

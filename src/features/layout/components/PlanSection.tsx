@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/ButtonRow';
+import { ChipGroup } from '../../../components/ui/ChipGroup';
+import { Notice } from '../../../components/ui/Notice';
+import type { Option } from '../../../components/ui/option';
+import { Section } from '../../../components/ui/Section';
+import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import type { LayoutAdvice, LayoutPlan } from '../../../domain/layout';
+import type {
+  LayoutPattern,
+  LayoutSettings,
+  OriginMode,
+} from '../../../domain/types';
+import { spacing } from '../../../theme/tokens';
+import { LayoutFigures } from './LayoutFigures';
+
+const PATTERN_OPTIONS: Option<LayoutPattern>[] = [
+  { value: 'straight', label: 'Straight' },
+  { value: 'half_offset', label: '½ offset' },
+  { value: 'third_offset', label: '⅓ offset' },
+];
+
+const ORIGIN_OPTIONS: Option<OriginMode>[] = [
+  { value: 'balanced_cuts', label: 'Best cuts' },
+  { value: 'fewest_tiles', label: 'Fewest tiles' },
+  { value: 'from_corner', label: 'From corner' },
+];
+
+interface PlanSectionProps {
+  settings: LayoutSettings;
+  /** Null during a search. */
+  plan: LayoutPlan | null;
+  advice: readonly LayoutAdvice[];
+  isMoving: boolean;
+  onChange: (changes: Partial<LayoutSettings>) => void;
+  onMovingChange: (isMoving: boolean) => void;
+  /** The drawing. */
+  children: ReactNode;
+}
+
+/** The drawing with the controls that change it and the figures that follow. */
+export function PlanSection({
+  settings,
+  plan,
+  advice,
+  isMoving,
+  onChange,
+  onMovingChange,
+  children,
+}: PlanSectionProps): ReactElement {
+  const isTurned = settings.rowDirection === 'along_width';
+  return (
+    <Section>
+      <SegmentedControl
+        label="Pattern"
+        options={PATTERN_OPTIONS}
+        value={settings.pattern}
+        onChange={pattern => onChange({ pattern })}
+      />
+      {children}
+      <LayoutFigures plan={plan} />
+      <View style={styles.controls}>
+        <ChipGroup
+          label="Starting point"
+          options={ORIGIN_OPTIONS}
+          value={settings.originMode}
+          onChange={originMode => onChange({ originMode })}
+        />
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon="rotate-right"
+            label="Turn rows"
+            accessibleLabel={`Turn rows, now ${isTurned ? 'top to bottom' : 'left to right'}`}
+            onPress={() =>
+              onChange({
+                rowDirection: isTurned ? 'along_length' : 'along_width',
+              })
+            }
+          />
+          <Button
+            variant="secondary"
+            icon={isMoving ? 'check' : 'cursor-move'}
+            label={isMoving ? 'Done' : 'Move grid'}
+            onPress={() => onMovingChange(!isMoving)}
+          />
+        </ButtonRow>
+      </View>
+      {advice.map(({ kind, message }) => (
+        <Notice key={kind} tone="warning" message={message} />
+      ))}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.s },
+});

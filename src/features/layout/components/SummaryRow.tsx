@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../../components/ui/Badge';
+import { Button } from '../../../components/ui/Button';
+import { Text } from '../../../components/ui/Text';
+import type { LayoutDraft, PlannedDraft } from '../../../domain/layout';
+import { formatTileSize } from '../../../domain/tileSizes';
+import { createStylesHook } from '../../../theme/createStylesHook';
+import { spacing } from '../../../theme/tokens';
+import { describeArea, getDraftTitle } from '../describeArea';
+
+interface SummaryRowProps {
+  draft: LayoutDraft & PlannedDraft;
+  onEditSizes: () => void;
+}
+
+export function SummaryRow({
+  draft,
+  onEditSizes,
+}: SummaryRowProps): ReactElement {
+  const styles = useStyles();
+  const { area, settings, stored } = draft;
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <View style={styles.titleRow}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
+            {getDraftTitle(draft) || describeArea(area)}
+          </Text>
+          {stored?.area.isSample && <Badge label="Sample" tone="neutral" />}
+        </View>
+        <Text variant="meta" color="muted">
+          {`${formatTileSize(settings)} mm tile · ${settings.jointWidthMm} mm joint`}
+        </Text>
+      </View>
+      <Button variant="text" label="Edit sizes" onPress={onEditSizes} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+
+    paddingTop: spacing.s,
+
+    paddingLeft: spacing.l,
+    paddingRight: spacing.s,
+    backgroundColor: colors.surface,
+  },
+  texts: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.s,
+  },
+  title: { flexShrink: 1 },
+}));

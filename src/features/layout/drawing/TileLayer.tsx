@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+import {
+  createLayoutDrawing,
+  listJoints,
+  type LayoutInput,
+  type RectangleMm,
+} from '../../../domain/layout';
+import { useTheme } from '../../../theme/useTheme';
+import { BoxLabel } from './DrawingLabel';
+import { projectRectangle, type Box, type Frame } from './frame';
+import {
+  getJointStride,
+  measurePitches,
+  traceBoxes,
+  traceHatching,
+  traceSegments,
+} from './paths';
+
+const MAX_JOINT_WIDTH = 1.5;
+const MAX_JOINT_SHARE = 0.18;
+
+/** Whole and cut tiles, their joints and the letters of the cut list. */
+export function TileLayer({
+  frame,
+  input,
+}: {
+  frame: Frame;
+  input: LayoutInput;
+}): ReactElement {
+  const { colors } = useTheme();
+  const toBox = (rectangle: RectangleMm): Box =>
+    projectRectangle(frame, rectangle);
+  const { tiledRegions, cutRegions, labels } = createLayoutDrawing(input);
+  const cutBoxes = cutRegions.map(toBox);
+  const stride = getJointStride(frame, input);
+  const { rowScale, smallestPitch } = measurePitches(frame, input);
+  const { rowJoints, endJoints, endDashesMm } = listJoints(input, stride);
+  return (
+    <G>
+      <Path d={traceBoxes(tiledRegions.map(toBox))} fill={colors.fullTile} />
+      <Path d={traceBoxes(cutBoxes)} fill={colors.cutTile} />
+      <Path
+        d={traceHatching(cutBoxes)}
+        fill="none"
+        stroke={colors.onCutTile}
+        strokeOpacity={0.18}
+        strokeWidth={0.8}
+      />
+      {/* Joints have the background's color, so they need no clipping. */}
+      <G
+        fill="none"
+        stroke={colors.surface}
+        strokeWidth={Math.min(
+          MAX_JOINT_WIDTH,
+          smallestPitch * stride * MAX_JOINT_SHARE,
+        )}
+      >
+        <Path d={traceSegments(frame, rowJoints)} />
+        <Path
+          d={traceSegments(frame, endJoints)}
+          strokeDasharray={
+            endDashesMm.length > 0
+              ? endDashesMm.map(sizeMm => sizeMm * rowScale)
+              : undefined
+          }
+        />
+      </G>
+      {labels.map(({ letter, box }, index) => (
+        <BoxLabel
+          key={index}
+          text={letter}
+          box={toBox(box)}
+          color="onCutTile"
+        />
+      ))}
+    </G>
+  );
+}

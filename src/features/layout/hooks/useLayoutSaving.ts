@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useDependencies } from '../../../contexts/DependenciesContext';
+import { useToast } from '../../../contexts/ToastContext';
+import type { Repository } from '../../../data/repository';
+import type { NewAreaTarget } from '../../../domain/forms/layoutForm';
+import type { PlannedArea, PlannedDraft } from '../../../domain/layout';
+import type { LayoutSettings } from '../../../domain/types';
+import { useSave, type SaveStatus } from '../../../hooks/useSave';
+import { useStageOffer } from '../../../hooks/useStageOffer';
+
+interface LayoutSaving {
+  status: SaveStatus;
+  saveLayout: (areaId: string, settings: LayoutSettings) => void;
+  saveNewArea: (
+    draftIndex: number,
+    draft: PlannedDraft,
+    target: NewAreaTarget,
+    onSaved: (areaId: string) => void,
+  ) => void;
+}
+
+/** Resolves with true when the area is the first of its project. */
+async function writeArea(
+  { areas }: Repository,
+  id: string,
+  area: PlannedArea,
+  { projectId, name }: NewAreaTarget,
+): Promise<boolean> {
+  const otherAreas = (await areas.listByProject(projectId)).filter(
+    other => other.id !== id,
+  );
+  await areas.save({
+    ...area,
+    id,
+    projectId,
+    roomId: null,
+    name: name || `Room ${otherAreas.length + 1}`,
+  });
+  return otherAreas.length === 0;
+}
+
+export function useLayoutSaving(): LayoutSaving {
+  const { generateId } = useDependencies();
+  const { status, save } = useSave();
+  const showToast = useToast();
+  const offerStage = useStageOffer();
+  // The area and its layout are two writes. A retry reuses the area's id, so it cannot add the area twice.
+  const [newAreaIds] = useState(() => new Map<number, string>());
+
+  // The repository replaces the area's previous layout, whatever its id.
+  const writeLayout = (
+    { layouts }: Repository,
+    areaId: string,
+    settings: LayoutSettings,
+  ): Promise<void> => layouts.save({ ...settings, id: generateId(), areaId });
+
+  return {
+    status,
+    saveLayout: (areaId, settings) =>
+      void save(
+        repository => writeLayout(repository, areaId, settings),
+        () => showToast('Layout saved'),
+      ),
+    saveNewArea(draftIndex, { area, settings }, target, onSaved) {
+      const areaId = newAreaIds.get(draftIndex) ?? generateId();
+      newAreaIds.set(draftIndex, areaId);
+      void save(
+        async repository => {
+          const isFirstArea = await writeArea(repository, areaId, area, target);
+          await writeLayout(repository, areaId, settings);
+          return isFirstArea;
+        },
+        isFirstArea => {
+          showToast('Area and layout saved');
+          onSaved(areaId);
+          void offerStage(isFirstArea ? target.projectId : null, 'measured');
+        },
+      );
+    },
+  };
+}

@@ -1,0 +1,190 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Screen } from '../../../components/screen/Screen';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { MenuRow } from '../../../components/ui/MenuRow';
+import { Section } from '../../../components/ui/Section';
+import { UnderlineTabs } from '../../../components/ui/UnderlineTabs';
+import {
+  listLayoutAdvice,
+  moveOrigin,
+  type AreaLayout,
+  type AreaLayoutResult,
+  type LayoutAdvice,
+  type LayoutDraft,
+  type LayoutErrors,
+  type LayoutOrigin,
+  type PlannedDraft,
+} from '../../../domain/layout';
+import type { LayoutSettings } from '../../../domain/types';
+import type { SaveStatus } from '../../../hooks/useSave';
+import { LayoutCanvas } from '../components/LayoutCanvas';
+import { LayoutDetails } from '../components/LayoutDetails';
+import { PlannerFooter } from '../components/PlannerFooter';
+import { PlanSection } from '../components/PlanSection';
+import { SummaryRow } from '../components/SummaryRow';
+import { describeArea, getSurfaceIcon } from '../describeArea';
+
+export interface LayoutPlannerViewProps {
+  draft: LayoutDraft & PlannedDraft;
+  /** While `isSearching`, a provisional plan. */
+  result: AreaLayoutResult;
+  isSearching: boolean;
+  boxShortage: LayoutAdvice | null;
+  areaTitles: readonly string[];
+  selectedIndex: number;
+  isMoving: boolean;
+  saveStatus: SaveStatus;
+  onSelectIndex: (index: number) => void;
+  onChange: (changes: Partial<LayoutSettings>) => void;
+  onMovingChange: (isMoving: boolean) => void;
+  onEditSizes: () => void;
+  onEditArea: () => void;
+  onShare: () => void;
+  onSave: () => void;
+  onRemove: () => void;
+  onBack: () => void;
+}
+
+function PlanError({
+  errors,
+  onEditArea,
+  onEditSizes,
+}: { errors: LayoutErrors } & LayoutPlannerViewProps): ReactElement {
+  const isAreaAtFault = errors.cutouts !== undefined;
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title="This layout does not fit"
+      message={`${Object.values(errors).join('. ')}.`}
+      actionLabel={isAreaAtFault ? 'Edit area' : 'Change sizes'}
+      onAction={isAreaAtFault ? onEditArea : onEditSizes}
+    />
+  );
+}
+
+function AreaActions({
+  draft: { stored },
+  onEditArea,
+  onRemove,
+}: LayoutPlannerViewProps): ReactElement | null {
+  return (
+    stored && (
+      <Section isList>
+        <MenuRow
+          icon={getSurfaceIcon(stored.area)}
+          label="Area and cutouts"
+          value={describeArea(stored.area)}
+          onPress={onEditArea}
+        />
+        {stored.savedLayout && (
+          <MenuRow
+            variant="danger"
+            icon="delete-outline"
+            label="Delete layout"
+            onPress={onRemove}
+          />
+        )}
+      </Section>
+    )
+  );
+}
+
+export function LayoutPlannerView(props: LayoutPlannerViewProps): ReactElement {
+  const {
+    draft,
+    result,
+    isSearching,
+    boxShortage,
+    areaTitles,
+    isMoving,
+    onChange,
+  } = props;
+  const { area, settings } = draft;
+  // The lists are too heavy to follow every frame, so they keep the layout from before the drag.
+  const [layoutBeforeDrag, setLayoutBeforeDrag] = useState<AreaLayout | null>(
+    null,
+  );
+  const layout = result.ok ? result.value : null;
+  const setOrigin = (origin: LayoutOrigin): void =>
+    onChange({ ...origin, originMode: 'manual' });
+
+  return (
+    <Screen
+      title="Layout"
+      onBack={props.onBack}
+      headerAction={
+        layout && !isSearching
+          ? { label: 'Share', onPress: props.onShare }
+          : undefined
+      }
+      footer={
+        layout && (
+          <PlannerFooter
+            draft={draft}
+            isMoving={isMoving}
+            saveStatus={props.saveStatus}
+            onNudge={(deltaXMm, deltaYMm) =>
+              setOrigin(moveOrigin(layout.input, deltaXMm, deltaYMm))
+            }
+            onSave={props.onSave}
+          />
+        )
+      }
+    >
+      {areaTitles.length > 1 && (
+        <UnderlineTabs
+          label="Areas"
+          options={areaTitles.map((label, index) => ({
+            value: String(index),
+            label,
+          }))}
+          value={String(props.selectedIndex)}
+          onChange={index => props.onSelectIndex(Number(index))}
+        />
+      )}
+      <ScrollView scrollEnabled={layoutBeforeDrag === null}>
+        <SummaryRow draft={draft} onEditSizes={props.onEditSizes} />
+        {layout && (
+          <>
+            <PlanSection
+              settings={settings}
+              plan={isSearching ? null : layout.plan}
+              advice={
+                isSearching
+                  ? []
+                  : [
+                      ...listLayoutAdvice(layout, area.deductionMm2),
+                      ...(boxShortage ? [boxShortage] : []),
+                    ]
+              }
+              isMoving={isMoving}
+              onChange={onChange}
+              onMovingChange={props.onMovingChange}
+            >
+              <LayoutCanvas
+                area={area}
+                layout={layout}
+                isSearching={isSearching}
+                isMoving={isMoving}
+                onMove={setOrigin}
+                onDraggingChange={isDragging =>
+                  setLayoutBeforeDrag(isDragging ? layout : null)
+                }
+              />
+            </PlanSection>
+            {!isSearching && (
+              <LayoutDetails
+                layout={layoutBeforeDrag ?? layout}
+                surface={area.surface}
+              />
+            )}
+          </>
+        )}
+        {!result.ok && <PlanError {...props} errors={result.errors} />}
+        <AreaActions {...props} />
+      </ScrollView>
+    </Screen>
+  );
+}
