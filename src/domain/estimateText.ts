@@ -234,7 +234,3 @@ export function suggestEstimateLabel(
     ? joinWithAnd(names)
     : `${joinWithAnd(names)} ${noun}${areas.length === 1 ? '' : 's'}`;
 }
-
-export function suggestRevisionLabel(label: string): string {
-  return `${label.replace(/ \(revised\)$/, '')} (revised)`;
-}

@@ -60,8 +60,7 @@ function SurfaceChips({
 }
 
 function describeChoice({ area, status }: AreaChoice): string {
-  const size = describeAreaSize(area);
-  return status === 'estimated' ? `${size} · Already estimated` : size;
+  return status === 'estimated' ? 'Already estimated' : describeAreaSize(area);
 }
 
 export function AreaChecklist(props: AreaChecklistProps): ReactElement {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { NumberField } from '../../../components/form/NumberField';
@@ -9,21 +8,15 @@ import { Notice } from '../../../components/ui/Notice';
 import { Section } from '../../../components/ui/Section';
 import { Text } from '../../../components/ui/Text';
 import {
-  applyCommonSize,
   describeCopiedValues,
   findCommonSize,
-  isTileSelected,
-  toTileValues,
 } from '../../../domain/forms/estimateTileFields';
-import { formatMoney, formatNumber } from '../../../domain/numberFormat';
-import { COMMON_TILE_SIZES, formatTileSize } from '../../../domain/tileSizes';
-import type { CurrencyCode, RecentTile } from '../../../domain/types';
 import { memoizeSection, type SectionProps } from './memoizeSection';
-
-const SIZE_OPTIONS = COMMON_TILE_SIZES.map(size => ({
-  value: formatTileSize(size),
-  label: formatTileSize(size),
-}));
+import {
+  CommonSizeChips,
+  RecentTileChips,
+  type RecentTileProps,
+} from './TileChips';
 
 const WASTE_OPTIONS = [
   { value: '10', label: 'Straight 10%' },
@@ -31,82 +24,9 @@ const WASTE_OPTIONS = [
   { value: '20', label: 'Herringbone 20%' },
 ];
 
-export interface TileSectionProps extends SectionProps {
-  recentTiles: readonly RecentTile[];
-}
-
-function describeRecentTile(
-  tile: RecentTile,
-  currencyCode: CurrencyCode,
-): string {
-  const box =
-    tile.boxPriceMinor === null
-      ? `${formatNumber(tile.boxCoverageM2)} m² box`
-      : formatMoney(tile.boxPriceMinor, currencyCode);
-  return `${tile.tileName || formatTileSize(tile)} · ${box}`;
-}
-
-function RecentTileChips({
-  form,
-  recentTiles,
-}: TileSectionProps): ReactElement {
-  const { currencyCode } = form.values;
-  function selectTile(index: string): void {
-    const tile = recentTiles[Number(index)];
-    if (tile) {
-      form.setValues(toTileValues(tile, currencyCode));
-    }
-  }
-  return (
-    <View>
-      <Text aria-hidden variant="caption" color="muted">
-        Recent tiles
-      </Text>
-      <ChipGroup
-        label="Recent tiles"
-        options={recentTiles.map((tile, index) => ({
-          value: String(index),
-          label: describeRecentTile(tile, currencyCode),
-        }))}
-        value={String(
-          recentTiles.findIndex(tile =>
-            isTileSelected(form.values, tile, currencyCode),
-          ),
-        )}
-        onChange={selectTile}
-      />
-    </View>
-  );
-}
-
-function CommonSizeChips({ form }: SectionProps): ReactElement {
-  const selectedSize = findCommonSize(form.values);
-  function selectSize(label: string): void {
-    const size = COMMON_TILE_SIZES.find(
-      candidate => formatTileSize(candidate) === label,
-    );
-    if (size) {
-      form.setValues(applyCommonSize(form.values, size));
-    }
-  }
-  return (
-    <View>
-      <Text aria-hidden variant="caption" color="muted">
-        Common sizes
-      </Text>
-      <ChipGroup
-        label="Common sizes"
-        options={SIZE_OPTIONS}
-        value={selectedSize ? formatTileSize(selectedSize) : null}
-        onChange={selectSize}
-      />
-    </View>
-  );
-}
-
 const WasteFields = memoizeSection(
   ['wastePct'],
-  function WasteFields({ form }: SectionProps) {
+  function UnmemoizedWasteFields({ form }: SectionProps) {
     const waste = form.getFieldProps('wastePct');
     return (
       <>
@@ -132,7 +52,7 @@ const TileFields = memoizeSection(
     'copiedTile',
     'currencyCode',
   ],
-  function TileFields({ form, recentTiles }: TileSectionProps) {
+  function UnmemoizedTileFields({ form, recentTiles }: RecentTileProps) {
     const { values } = form;
     const copyWarning = describeCopiedValues(values);
     const isUsualBox =
@@ -191,7 +111,7 @@ const TileFields = memoizeSection(
 export function TileSection({
   form,
   recentTiles,
-}: TileSectionProps): ReactElement {
+}: RecentTileProps): ReactElement {
   return (
     <Section step={2} title="Tile">
       <TileFields form={form} recentTiles={recentTiles} />

@@ -3,10 +3,7 @@ import { useCallback, type ReactElement } from 'react';
 import { RecordBoundary } from '../../../components/screen/RecordBoundary';
 import { useSettings } from '../../../contexts/SettingsContext';
 import type { Repository } from '../../../data/repository';
-import {
-  suggestEstimateLabel,
-  suggestRevisionLabel,
-} from '../../../domain/estimateText';
+import { suggestEstimateLabel } from '../../../domain/estimateText';
 import { parseEstimateForm } from '../../../domain/forms/estimateForm';
 import {
   createEstimateFormValues,
@@ -82,9 +79,9 @@ function Estimator({ initialValues, ...start }: EstimatorStart): ReactElement {
   );
 
   function showResult(inputs: EstimateInput): void {
-    const label = start.original
-      ? suggestRevisionLabel(start.original.label)
-      : suggestEstimateLabel(inputs, choices);
+    // A quote recognizes a recalculation of typed sizes by its label.
+    const label =
+      start.original?.label ?? suggestEstimateLabel(inputs, choices);
     navigation.navigate('EstimateResult', {
       inputs,
       currencyCode,

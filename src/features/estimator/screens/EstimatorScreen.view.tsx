@@ -9,10 +9,11 @@ import {
   LaborSection,
   type LaborSectionProps,
 } from '../components/LaborSection';
-import { TileSection, type TileSectionProps } from '../components/TileSection';
+import type { RecentTileProps } from '../components/TileChips';
+import { TileSection } from '../components/TileSection';
 
 interface EstimatorViewProps
-  extends AreaSectionProps, TileSectionProps, LaborSectionProps {
+  extends AreaSectionProps, RecentTileProps, LaborSectionProps {
   /** The history entry that is recalculated. */
   original?: Calculation;
   onCalculate: () => void;
