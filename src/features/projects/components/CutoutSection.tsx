@@ -118,8 +118,7 @@ export function CutoutSection({
                 key={kind}
                 variant="text"
                 icon="plus"
-                label={CUTOUT_KIND_LABELS[kind]}
-                accessibleLabel={`Add ${kind}`}
+                label={`Add ${kind}`}
                 onPress={() => addCutout(kind)}
               />
             ))}

@@ -18,6 +18,7 @@ import { SURFACES } from '../../../domain/types';
 import type { FormViewProps } from '../../../hooks/useFormScreen';
 import { AreaDrawing } from '../components/AreaDrawing';
 import { CutoutSection } from '../components/CutoutSection';
+import { DrawingPlaceholder } from '../components/DrawingPlaceholder';
 import { NetAreaSummary } from '../components/NetAreaSummary';
 
 const SURFACE_OPTIONS = toOptions(SURFACES, SURFACE_LABELS);
@@ -77,6 +78,7 @@ export function AreaFormView({
           {...form.getFieldProps('deduction')}
         />
       </Section>
+      {!draft.ok && <DrawingPlaceholder />}
       {draft.ok && (
         <>
           <Section

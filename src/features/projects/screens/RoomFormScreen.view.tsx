@@ -13,6 +13,7 @@ import {
 } from '../../../domain/forms/roomForm';
 import type { FormViewProps } from '../../../hooks/useFormScreen';
 import { CutoutSection } from '../components/CutoutSection';
+import { DrawingPlaceholder } from '../components/DrawingPlaceholder';
 import { NetAreaSummary } from '../components/NetAreaSummary';
 import { RoomAreaSection } from '../components/RoomAreaSection';
 
@@ -83,6 +84,7 @@ export function RoomFormView({
           {...form.getFieldProps('height')}
         />
       </Section>
+      {!draft.ok && <DrawingPlaceholder />}
       {draft.ok && (
         <RoomAreaSection
           areas={draft.value.availableAreas}
