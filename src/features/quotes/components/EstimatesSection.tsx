@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../../components/ui/Badge';
 import { CheckRow } from '../../../components/ui/CheckRow';
 import { Section } from '../../../components/ui/Section';
-import { calculateEstimateAreaMm2 } from '../../../domain/estimate';
-import { formatArea, formatMoney } from '../../../domain/numberFormat';
+import { formatEstimateArea } from '../../../domain/estimateText';
+import { formatMoney } from '../../../domain/numberFormat';
 import {
   hasPricesIn,
   isEstimateOutdated,
@@ -50,7 +50,7 @@ export function EstimatesSection({
           key={estimate.id}
           label={estimate.label}
           description={[
-            formatArea(calculateEstimateAreaMm2(estimate.inputs.areas)),
+            formatEstimateArea(estimate.inputs.areas),
             describeCost(estimate, currencyCode),
             isEstimateOutdated(estimate, project.areas) &&
               'Measurements changed since',

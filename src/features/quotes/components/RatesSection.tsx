@@ -29,7 +29,7 @@ export function RatesSection(props: ServiceFieldProps): ReactElement {
       <ServiceField {...props} />
       {isFullyEstimated ? (
         <Text variant="meta" color="muted">
-          The estimates price the whole area, so no rate per m² is added.
+          The estimates already price the whole area.
         </Text>
       ) : (
         <>
@@ -38,7 +38,7 @@ export function RatesSection(props: ServiceFieldProps): ReactElement {
             unit="m²"
             hint={
               limitM2
-                ? `${formatNumber(limitM2, 2)} m² of the project is not in the ticked estimates`
+                ? `${formatNumber(limitM2, 2)} m² is in no ticked estimate, and is billed only at the rates below`
                 : undefined
             }
             isDisabled={isDisabled}

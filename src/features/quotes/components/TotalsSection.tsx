@@ -26,12 +26,11 @@ interface TotalsSectionProps {
   priced: ParsedQuoteAmounts | null;
 }
 
-/** Every figure but the total, which is pinned above the save button. */
 function listBreakdownRows(
   { taxLabel, currencyCode, lines }: QuoteFormValues,
   { amounts, totals }: ParsedQuoteAmounts,
 ): DocumentRow[] {
-  const { steps, payments } = createDocumentSummary(
+  const { steps, total, payments } = createDocumentSummary(
     {
       ...amounts,
       currencyCode,
@@ -53,7 +52,10 @@ function listBreakdownRows(
     },
   ];
   const hasBothParts = totals.baseMinor > 0 && lines.length > 0;
-  return [...(hasBothParts ? parts : []), ...steps, ...payments];
+  // The total is pinned, and is repeated only where the deposit is taken from it.
+  const totalRows =
+    payments.length > 0 ? [{ label: 'Quote total', value: total }] : [];
+  return [...(hasBothParts ? parts : []), ...steps, ...totalRows, ...payments];
 }
 
 export function TotalsSection({

@@ -85,6 +85,10 @@ export const Draft = createStory({
   profile: null,
 });
 
+export const LapsedDraft = createStory({
+  quote: buildQuote({ issueDate: '2026-12-01', validUntil: '2026-12-31' }),
+});
+
 export const Accepted = createStory({
   quote: buildQuote({
     status: 'accepted',

@@ -5,7 +5,9 @@ import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import type { IconName } from '../../../components/ui/Icon';
 import { MenuRow } from '../../../components/ui/MenuRow';
+import { Notice } from '../../../components/ui/Notice';
 import { Section } from '../../../components/ui/Section';
+import { useToday } from '../../../contexts/TodayContext';
 import { getProjectName, type ProjectReference } from '../../../domain/project';
 import type { QuoteDocument } from '../../../domain/quoteDocument';
 import { QUOTE_STATUS_TRANSITIONS } from '../../../domain/quoteStatus';
@@ -20,11 +22,8 @@ const MOVES: Record<QuoteStatus, { label: string; icon: IconName }> = {
   expired: { label: 'Mark expired', icon: 'clock-alert-outline' },
 };
 
-/** The usual next status, which the footer offers. The menu holds the other moves. */
-const NEXT_STATUSES: Partial<Record<QuoteStatus, QuoteStatus>> = {
-  draft: 'sent',
-  sent: 'accepted',
-};
+/** The menu holds the moves to the other statuses. */
+const FOOTER_STATUSES: readonly QuoteStatus[] = ['sent', 'accepted'];
 
 interface QuoteDetailViewProps {
   quote: Quote;
@@ -49,23 +48,25 @@ function QuoteFooter({
   onChangeStatus,
   onDuplicate,
 }: QuoteDetailViewProps): ReactElement {
-  const nextStatus = NEXT_STATUSES[status];
   const isShareMain = status === 'draft' || status === 'accepted';
+  const renderMove = (nextStatus: QuoteStatus): ReactElement => (
+    <Button
+      variant={isShareMain ? 'secondary' : 'primary'}
+      label={MOVES[nextStatus].label}
+      onPress={() => onChangeStatus(nextStatus)}
+    />
+  );
+  // The two moves are on opposite sides, so that a double tap cannot make both.
   return (
     <ButtonRow>
+      {status === 'draft' && renderMove('sent')}
       <Button
         variant={isShareMain ? 'primary' : 'secondary'}
         icon="share-variant-outline"
         label="Share"
         onPress={onShare}
       />
-      {nextStatus && (
-        <Button
-          variant={isShareMain ? 'secondary' : 'primary'}
-          label={MOVES[nextStatus].label}
-          onPress={() => onChangeStatus(nextStatus)}
-        />
-      )}
+      {status === 'sent' && renderMove('accepted')}
       {isFinal(status) && <Button label="Duplicate" onPress={onDuplicate} />}
     </ButtonRow>
   );
@@ -73,8 +74,10 @@ function QuoteFooter({
 
 export function QuoteDetailView(props: QuoteDetailViewProps): ReactElement {
   const { quote, project } = props;
+  const today = useToday();
+  const isLapsedDraft = quote.status === 'draft' && quote.validUntil < today;
   const menuStatuses = QUOTE_STATUS_TRANSITIONS[quote.status].filter(
-    status => status !== NEXT_STATUSES[quote.status],
+    status => !FOOTER_STATUSES.includes(status),
   );
   return (
     <Screen
@@ -84,6 +87,15 @@ export function QuoteDetailView(props: QuoteDetailViewProps): ReactElement {
       footer={<QuoteFooter {...props} />}
     >
       <PageScrollView>
+        {isLapsedDraft && (
+          <Section>
+            <Notice
+              tone="warning"
+              icon="clock-alert-outline"
+              message="The valid-until date has passed. Edit the dates before you share this quote."
+            />
+          </Section>
+        )}
         <QuoteDocumentCard document={props.document} quote={quote} />
         <Section isList>
           {project && (
