@@ -35,7 +35,7 @@ export function BrandCard({
         onPress={onOpenProjects}
         style={styles.figure}
       >
-        <Text variant="label" color="onBrand">
+        <Text variant="metaStrong" color="onBrand">
           {label}
         </Text>
         <Text variant="figure" color="onBrand" maxFontSizeMultiplier={1.5}>
@@ -61,8 +61,10 @@ export function BrandCard({
         'Active projects',
         formatNumber(dashboard.activeProjectCount),
       )}
-      <View style={styles.divider} />
-      {renderFigure('Measured', formatArea(dashboard.measuredAreaMm2))}
+      <View style={styles.cell}>
+        <View style={styles.divider} />
+        {renderFigure('Measured', formatArea(dashboard.measuredAreaMm2))}
+      </View>
     </View>
   );
 }
@@ -84,9 +86,14 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: spacing.l,
     borderRadius: radius.card,
   },
+  cell: { flexGrow: 1, flexShrink: 1 },
+  // Outside its cell, so that the card clips it when the figures stack.
   divider: {
+    position: 'absolute',
+    top: spacing.l,
+    bottom: spacing.l,
+    left: -spacing.xs - 1,
     width: 1,
-    marginVertical: spacing.l,
     backgroundColor: colors.onBrand,
     opacity: 0.3,
   },

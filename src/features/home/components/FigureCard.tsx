@@ -17,7 +17,7 @@ interface FigureCardProps {
   detailColor: ColorName;
   /** At the default text size. */
   minWidth: number;
-  /** Takes a whole row, with the details beside the label. */
+  /** Takes a whole row, with the label beside the count. */
   isWide?: boolean;
   onPress: () => void;
 }
@@ -35,6 +35,16 @@ export function FigureCard({
   const { fontScale } = useWindowDimensions();
   const flexBasis = isWide ? '100%' : minWidth * fontScale;
   const value = formatNumber(count);
+  const texts = (
+    <View style={isWide && styles.wideTexts}>
+      <Text variant="metaStrong">{label}</Text>
+      {details.map(detail => (
+        <Text key={detail} variant="meta" color={detailColor}>
+          {detail}
+        </Text>
+      ))}
+    </View>
+  );
   return (
     <Card style={[styles.card, { flexBasis }]}>
       <Touchable
@@ -42,20 +52,12 @@ export function FigureCard({
         onPress={onPress}
         style={styles.content}
       >
-        <View style={styles.line}>
+        <View style={[styles.line, isWide && styles.wideLine]}>
           <Text variant="title">{value}</Text>
+          {isWide && texts}
           <Icon name={icon} size={20} color="primary" />
         </View>
-        <View style={isWide && [styles.line, styles.wideTexts]}>
-          <Text variant="metaStrong">{label}</Text>
-          <View style={isWide && styles.wideDetails}>
-            {details.map(detail => (
-              <Text key={detail} variant="meta" color={detailColor}>
-                {detail}
-              </Text>
-            ))}
-          </View>
-        </View>
+        {!isWide && texts}
       </Touchable>
     </Card>
   );
@@ -74,10 +76,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  wideTexts: {
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    columnGap: spacing.m,
-  },
-  wideDetails: { flexShrink: 1, alignItems: 'flex-end' },
+  wideLine: { gap: spacing.m },
+  wideTexts: { flex: 1 },
 });

@@ -93,7 +93,7 @@ export function MaterialRow({
           style={styles.figures}
         >
           {figures.map(({ label, value }) => (
-            <View key={label} style={styles.shrink}>
+            <View key={label} style={styles.figure}>
               <Text variant="caption" color="muted">
                 {label}
               </Text>
@@ -152,6 +152,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.m,
+    paddingVertical: spacing.xs,
   },
+  figure: { flexShrink: 1, minWidth: 62 },
   shrink: { flexShrink: 1 },
 }));

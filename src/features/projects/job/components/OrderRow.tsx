@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { OptionSheet } from '../../../../components/modals/OptionSheet';
 import { Badge, type BadgeProps } from '../../../../components/ui/Badge';
 import { Icon } from '../../../../components/ui/Icon';
@@ -67,15 +67,17 @@ export function OrderRow({
       <ListRow
         title={order.materialName}
         subtitle={subtitle}
-        isSample={order.isSample}
         onPress={() => onOpenOrder(order)}
         trailing={
           <Touchable
-            label={`Status of ${order.materialName}, ${badge.label}`}
+            label={`Status of ${order.materialName}, ${badge.label}${order.isSample ? ', Sample' : ''}`}
             onPress={() => setIsSheetOpen(true)}
             style={styles.status}
           >
-            <Badge {...badge} />
+            <View style={styles.badges}>
+              <Badge {...badge} />
+              {order.isSample && <Badge label="Sample" tone="neutral" />}
+            </View>
             <Icon name="chevron-down" size={18} />
           </Touchable>
         }
@@ -94,6 +96,7 @@ export function OrderRow({
 }
 
 const styles = StyleSheet.create({
+  badges: { alignItems: 'flex-end', gap: 2 },
   status: {
     flexDirection: 'row',
     alignItems: 'center',

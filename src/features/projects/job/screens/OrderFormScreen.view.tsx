@@ -18,6 +18,9 @@ import type { MaterialSummary } from '../../../../domain/types';
 import type { FormViewProps } from '../../../../hooks/useFormScreen';
 import { ORDER_STATUS_OPTIONS } from '../components/OrderRow';
 
+/** A longer unit would leave no width for the quantity. The hint shows it in full. */
+const MAX_SUFFIX_LENGTH = 16;
+
 interface OrderFormViewProps extends FormViewProps<OrderFormValues> {
   materials: readonly MaterialSummary[];
   suppliers: readonly string[];
@@ -54,18 +57,25 @@ function ItemSection({
           onClear={() => form.setValues({ materialId: null })}
         />
       )}
-      {!linked && (
-        <TextField label="Item" {...form.getFieldProps('materialName')} />
-      )}
-      <FieldRow>
-        <NumberField label="Quantity" {...form.getFieldProps('quantity')} />
-        <TextField
-          label="Unit"
-          placeholder={linked ? undefined : 'Optional'}
-          isDisabled={linked !== undefined}
-          {...form.getFieldProps('unit')}
+      {linked ? (
+        <NumberField
+          label="Quantity"
+          unit={values.unit.slice(0, MAX_SUFFIX_LENGTH)}
+          {...form.getFieldProps('quantity')}
         />
-      </FieldRow>
+      ) : (
+        <>
+          <TextField label="Item" {...form.getFieldProps('materialName')} />
+          <FieldRow>
+            <NumberField label="Quantity" {...form.getFieldProps('quantity')} />
+            <TextField
+              label="Unit"
+              placeholder="Optional"
+              {...form.getFieldProps('unit')}
+            />
+          </FieldRow>
+        </>
+      )}
     </Section>
   );
 }

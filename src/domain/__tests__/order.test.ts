@@ -1,0 +1,125 @@
+import {
+  buildBusinessProfile,
+  buildMaterialSummary,
+  buildOrder,
+  RECORD_DATE,
+} from '../../../test/records';
+import {
+  changeOrderMaterial,
+  createOrderFormValues,
+  parseOrderForm,
+  toOrderFormValues,
+} from '../forms/orderForm';
+import { isOrderLate, listSuppliers } from '../order';
+import { createOrderText } from '../orderText';
+
+test.each([
+  ['ordered', '2027-01-11', true],
+  ['ordered', RECORD_DATE, false],
+  ['ordered', null, false],
+  ['planned', '2027-01-11', false],
+  ['delivered', '2027-01-11', false],
+])(
+  'status %s with expectedDate %s gives late %s',
+  (status, expectedDate, expected) => {
+    expect(isOrderLate(buildOrder({ status, expectedDate }), RECORD_DATE)).toBe(
+      expected,
+    );
+  },
+);
+
+test('suppliers that differ in case, accents or spacing are one supplier', () => {
+  const orders = ['Céramica Sur', 'Northside', 'ceramica  sur'].map(supplier =>
+    buildOrder({ supplier }),
+  );
+  expect(listSuppliers(orders)).toEqual(['Céramica Sur', 'Northside']);
+});
+
+describe('the order form', () => {
+  const tile = buildMaterialSummary({ quantityOrdered: 4 });
+  const grout = buildMaterialSummary({ name: 'Grout', quantityNeeded: 2 });
+  const values = createOrderFormValues(tile, 'Northside', RECORD_DATE);
+
+  test('replaces an untouched quantity when the material changes', () => {
+    expect(changeOrderMaterial(values, [tile, grout], grout.id).quantity).toBe(
+      '2',
+    );
+  });
+
+  test('keeps a typed quantity when the material changes', () => {
+    expect(
+      changeOrderMaterial(
+        { ...values, quantity: '7' },
+        [tile, grout],
+        grout.id,
+      ),
+    ).not.toHaveProperty('quantity');
+  });
+
+  test('takes the current name of the linked material', () => {
+    expect(
+      toOrderFormValues(buildOrder({ materialId: grout.id }), grout)
+        .materialName,
+    ).toBe('Grout');
+  });
+
+  test('accepts an expected date equal to the order date', () => {
+    expect(parseOrderForm({ ...values, expectedDate: RECORD_DATE }).ok).toBe(
+      true,
+    );
+  });
+
+  test('rejects an expected date before the order date', () => {
+    expect(
+      parseOrderForm({ ...values, expectedDate: '2027-01-11' }).errors,
+    ).toEqual({
+      expectedDate: 'Choose an expected date on or after the order date',
+    });
+  });
+});
+
+describe('createOrderText', () => {
+  const sampleProfile = buildBusinessProfile({ isSample: true });
+  const createText = (overrides, profile) =>
+    createOrderText(
+      {
+        supplier: 'Northside',
+        orders: overrides.map(fields => ({
+          ...buildOrder(fields),
+          projectName: 'Bath',
+        })),
+      },
+      profile,
+    );
+
+  test('lists planned and placed orders separately, above the signature', () => {
+    const orders = [
+      { materialName: 'Grout', unit: 'bag', quantity: 1, status: 'ordered' },
+      { expectedDate: '2027-01-20' },
+    ];
+    expect(createText(orders, buildBusinessProfile())).toBe(
+      [
+        'Order for Northside',
+        'Please supply:\n- Floor tile 600 × 300: 10 boxes\n  For Bath, by 20 Jan 2027',
+        'Already ordered, awaiting delivery:\n- Grout: 1 bag\n  For Bath',
+        'True Line Tiling\n+1 202 555 0100\noffice@example.com',
+      ].join('\n\n'),
+    );
+  });
+
+  test("omits a sample profile from the user's order", () => {
+    expect(createText([{}], sampleProfile)).not.toContain(sampleProfile.name);
+  });
+
+  test('prints a sample profile on sample orders', () => {
+    expect(createText([{ isSample: true }], sampleProfile)).toContain(
+      sampleProfile.name,
+    );
+  });
+
+  test("omits sample orders beside the user's orders", () => {
+    expect(
+      createText([{}, { materialName: 'Grout', isSample: true }], null),
+    ).not.toContain('Grout');
+  });
+});
