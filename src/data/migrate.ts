@@ -5,6 +5,9 @@ import { MIGRATIONS } from './schema';
 async function readSchemaVersion(database: Database): Promise<number> {
   try {
     return await database.read(async reader => {
+      // A retry reopens the same native connection, on which a failed migration may
+      // have left its transaction open. This fails when there is none.
+      await reader.select('ROLLBACK').catch(() => undefined);
       // Ignored inside a transaction. Deletes do not depend on it: see links.ts.
       await reader.select('PRAGMA foreign_keys = ON');
       const [row] = await reader.select('PRAGMA user_version');

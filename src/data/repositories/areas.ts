@@ -4,7 +4,7 @@ import type { Transaction } from '../database';
 import { deleteRows } from '../links';
 import { selectRecord } from '../records';
 import { RECORD_FIELDS, type Table } from '../rowMapper';
-import { hasRows, whereEquals } from '../sql';
+import { whereEquals } from '../sql';
 import {
   createListByProject,
   createRecordRepository,
@@ -32,42 +32,39 @@ export const AREAS: Table<Area> = {
 /** A room is deleted when its last area is removed or moved out. */
 export type AreaRepository = ProjectChildRepository<Area>;
 
+export function deleteEmptyRooms(
+  transaction: Transaction,
+  projectId: string,
+): Promise<void> {
+  return transaction.execute(
+    'DELETE FROM rooms WHERE projectId = ? AND NOT EXISTS (SELECT 1 FROM areas WHERE roomId = rooms.id)',
+    [projectId],
+  );
+}
+
 export function createAreaRepository(
   context: RepositoryContext,
 ): AreaRepository {
   const { database, getNow } = context;
-
-  function changeArea(
-    id: string,
-    applyChange: (transaction: Transaction) => Promise<void>,
-  ): Promise<void> {
-    return database.write(async transaction => {
-      const previous = await selectRecord(
-        transaction,
-        AREAS,
-        whereEquals('id', id),
-      );
-      await applyChange(transaction);
-      const roomId = previous?.roomId;
-      if (
-        roomId &&
-        !(await hasRows(transaction, AREAS.name, whereEquals('roomId', roomId)))
-      ) {
-        await deleteRows(transaction, 'rooms', whereEquals('id', roomId));
-      }
-    });
-  }
-
   return {
     get: createRecordRepository(context, AREAS).get,
     listByProject: createListByProject(context, AREAS),
     save: input =>
-      changeArea(input.id, transaction =>
-        saveInputs(transaction, AREAS, [input], getNow()),
-      ),
+      database.write(async transaction => {
+        await saveInputs(transaction, AREAS, [input], getNow());
+        await deleteEmptyRooms(transaction, input.projectId);
+      }),
     remove: id =>
-      changeArea(id, transaction =>
-        deleteRows(transaction, AREAS.name, whereEquals('id', id)),
-      ),
+      database.write(async transaction => {
+        const area = await selectRecord(
+          transaction,
+          AREAS,
+          whereEquals('id', id),
+        );
+        if (area) {
+          await deleteRows(transaction, AREAS.name, whereEquals('id', id));
+          await deleteEmptyRooms(transaction, area.projectId);
+        }
+      }),
   };
 }

@@ -4,7 +4,7 @@ import { deleteRows } from '../links';
 import { updateColumns } from '../records';
 import { RECORD_FIELDS, type Table } from '../rowMapper';
 import { hasRows, whereEquals } from '../sql';
-import { AREAS } from './areas';
+import { AREAS, deleteEmptyRooms } from './areas';
 import {
   createListByProject,
   createRecordRepository,
@@ -61,6 +61,7 @@ export function createRoomRepository(
             `room ${room.id} has no areas`,
           );
         }
+        await deleteEmptyRooms(transaction, room.projectId);
       }),
     rename: (id, name) =>
       database.write(transaction =>

@@ -54,6 +54,11 @@ export async function removeSamples(
   if (options.includeProjectsWithUserRecords) {
     await deleteRows(transaction, 'projects', SAMPLE_RECORD);
   }
+  // Without its sample areas, a room of the user's could be left empty.
+  await transaction.execute(
+    `UPDATE areas SET isSample = 0 WHERE ${SAMPLE_RECORD.sql}
+     AND EXISTS (SELECT 1 FROM rooms WHERE id = areas.roomId AND isSample = 0)`,
+  );
   for (const name of KEPT_TABLE_NAMES) {
     await transaction.execute(
       `UPDATE ${name} SET isSample = 0 WHERE ${buildSampleInUseTest(name)}`,
