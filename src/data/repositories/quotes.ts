@@ -42,7 +42,7 @@ import {
   assertStatusMoveAllowed,
 } from './quoteRules';
 
-const QUOTES: Table<Omit<Quote, 'lines'> & { totalMinor: number }> = {
+export const QUOTES: Table<Omit<Quote, 'lines'> & { totalMinor: number }> = {
   name: 'quotes',
   fields: {
     ...RECORD_FIELDS,
@@ -74,7 +74,7 @@ const QUOTES: Table<Omit<Quote, 'lines'> & { totalMinor: number }> = {
   }),
 };
 
-const QUOTE_LINES: Table<QuoteLine & { quoteId: string }> = {
+export const QUOTE_LINES: Table<QuoteLine & { quoteId: string }> = {
   name: 'quoteLines',
   fields: {
     id: 'plain',
