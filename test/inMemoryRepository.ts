@@ -14,13 +14,19 @@ export type InMemoryRepository = Repository & FailureControls;
 // Started on import, because sql.js cannot initialize under fake timers.
 const sqlJsPromise = initSqlJs();
 
+export async function openSqlJsConnection(): Promise<SqlConnection> {
+  const { Database } = await sqlJsPromise;
+  return createSqlJsConnection(new Database());
+}
+
 /**
  * `failNextWrite` fails the next INSERT, UPDATE or DELETE.
  * `failNextRead` fails the next SELECT that is not part of a write.
  */
-export async function createInMemoryConnection(): Promise<InMemoryConnection> {
-  const { Database } = await sqlJsPromise;
-  const connection = createSqlJsConnection(new Database());
+export async function createInMemoryConnection(
+  openConnection = openSqlJsConnection,
+): Promise<InMemoryConnection> {
+  const connection = await openConnection();
   const { controls, throwIfRequested } = createFailureInjector();
   let isInTransaction = false;
   return {

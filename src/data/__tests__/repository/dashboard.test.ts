@@ -5,8 +5,8 @@ import {
   buildProject,
   buildQuote,
   RECORD_DATE,
-} from '../../../test/records';
-import { openTestRepository, openWithProject } from './openTestRepository';
+} from '../../../../test/records';
+import { openTestRepository, openWithProject } from '../openTestRepository';
 
 test('is all zeros for an empty database', async () => {
   const repository = await openTestRepository();

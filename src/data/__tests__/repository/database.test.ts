@@ -1,5 +1,9 @@
-import { buildProject, buildQuote, RECORD_DATE } from '../../../test/records';
-import { openTestRepository } from './openTestRepository';
+import {
+  buildProject,
+  buildQuote,
+  RECORD_DATE,
+} from '../../../../test/records';
+import { openTestRepository } from '../openTestRepository';
 
 const TIMEOUT = new Error('statement timed out');
 

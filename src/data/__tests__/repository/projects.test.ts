@@ -1,5 +1,5 @@
-import { buildProject, RECORD_TIMESTAMP } from '../../../test/records';
-import { openTestRepository, openWithProject } from './openTestRepository';
+import { buildProject, RECORD_TIMESTAMP } from '../../../../test/records';
+import { openTestRepository, openWithProject } from '../openTestRepository';
 
 test('reads back a saved project', async () => {
   const repository = await openTestRepository();

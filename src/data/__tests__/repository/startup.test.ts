@@ -2,11 +2,11 @@ import {
   buildProject,
   generateTestId,
   RECORD_TIMESTAMP,
-} from '../../../test/records';
-import { createInMemoryKeyValueStore } from '../../../test/inMemoryKeyValueStore';
-import { writeSettings } from '../settingsStore';
-import { openStorage } from '../startup';
-import { openTestConnection } from './openTestRepository';
+} from '../../../../test/records';
+import { createInMemoryKeyValueStore } from '../../../../test/inMemoryKeyValueStore';
+import { writeSettings } from '../../settingsStore';
+import { openStorage } from '../../startup';
+import { openTestConnection } from '../openTestRepository';
 
 async function createDevice() {
   const connection = await openTestConnection();

@@ -1,6 +1,6 @@
-import { buildQuote, buildQuoteLine } from '../../../test/records';
-import type { Quote, QuoteStatus } from '../../domain/types';
-import { openTestRepository } from './openTestRepository';
+import { buildQuote, buildQuoteLine } from '../../../../test/records';
+import type { Quote, QuoteStatus } from '../../../domain/types';
+import { openTestRepository } from '../openTestRepository';
 
 async function openWithQuote(
   status: QuoteStatus,

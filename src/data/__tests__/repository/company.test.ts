@@ -2,8 +2,8 @@ import {
   buildInquiry,
   buildProject,
   buildTimelineEntry,
-} from '../../../test/records';
-import { openTestRepository } from './openTestRepository';
+} from '../../../../test/records';
+import { openTestRepository } from '../openTestRepository';
 
 test('lists the timeline by year', async () => {
   const repository = await openTestRepository();

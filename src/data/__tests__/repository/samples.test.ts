@@ -5,10 +5,11 @@ import {
   buildOrder,
   buildProject,
   buildQuote,
+  buildRoom,
   buildTask,
   RECORD_DATE,
-} from '../../../test/records';
-import { openTestRepository } from './openTestRepository';
+} from '../../../../test/records';
+import { openTestRepository } from '../openTestRepository';
 
 async function openWithSamples(currencyCode = 'EUR') {
   const repository = await openTestRepository();
@@ -135,6 +136,17 @@ describe('removeSamples', () => {
     await repository.removeSamples();
     expect(await repository.rooms.listByProject(projectId)).toEqual([
       { ...room, isSample: false },
+    ]);
+  });
+
+  test("keeps a sample area that was moved into a user's room", async () => {
+    const { repository, projectId } = await openWithSamples();
+    const [area] = await repository.areas.listByProject(projectId);
+    const room = buildRoom({ projectId });
+    await repository.rooms.save(room, [area]);
+    await repository.removeSamples();
+    expect(await repository.areas.listByProject(projectId)).toEqual([
+      { ...area, roomId: room.id, isSample: false },
     ]);
   });
 

@@ -4,8 +4,8 @@ import {
   buildOrder,
   buildTask,
   RECORD_DATE,
-} from '../../../test/records';
-import { openWithProject } from './openTestRepository';
+} from '../../../../test/records';
+import { openWithProject } from '../openTestRepository';
 
 describe('materials', () => {
   test('sums orders exactly and ignores cancelled ones', async () => {

@@ -2,8 +2,8 @@ import {
   buildCalculation,
   buildEstimateInput,
   RECORD_DATE,
-} from '../../../test/records';
-import { openTestRepository, openWithProject } from './openTestRepository';
+} from '../../../../test/records';
+import { openTestRepository, openWithProject } from '../openTestRepository';
 
 test('lists history newest first with the project name', async () => {
   const { repository, projectId } = await openWithProject();

@@ -3,8 +3,8 @@ import {
   buildCutout,
   buildLayout,
   buildRoom,
-} from '../../../test/records';
-import { openWithProject } from './openTestRepository';
+} from '../../../../test/records';
+import { openWithProject } from '../openTestRepository';
 
 async function openWithRoom() {
   const { repository, projectId } = await openWithProject();
@@ -69,6 +69,13 @@ test('deletes a room with its last area', async () => {
   await repository.areas.save({ ...floor, roomId: null });
   await repository.areas.remove(wall.id);
   expect(await repository.rooms.get(room.id)).toBeNull();
+});
+
+test('deletes a room whose areas are all saved into another room', async () => {
+  const { repository, projectId, floor, wall } = await openWithRoom();
+  const otherRoom = buildRoom({ projectId });
+  await repository.rooms.save(otherRoom, [floor, wall]);
+  expect(await repository.rooms.listByProject(projectId)).toEqual([otherRoom]);
 });
 
 test('deletes areas with their room', async () => {
