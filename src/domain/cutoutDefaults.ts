@@ -63,11 +63,21 @@ export function getDefaultSize(kind: CutoutKind, area: Size): Size {
   };
 }
 
-function isFree(position: Position, size: Size, area: AreaDraft): boolean {
-  const rectangle = { ...size, ...position };
+function isFree(
+  position: Position,
+  size: Size,
+  area: AreaDraft,
+  clearanceMm: number = 0,
+): boolean {
+  const withClearance = {
+    xMm: position.xMm - clearanceMm,
+    yMm: position.yMm - clearanceMm,
+    lengthMm: size.lengthMm + 2 * clearanceMm,
+    widthMm: size.widthMm + 2 * clearanceMm,
+  };
   return (
-    isInsideArea(rectangle, area) &&
-    !findOverlappingCutout(rectangle, area.cutouts)
+    isInsideArea({ ...size, ...position }, area) &&
+    !findOverlappingCutout(withClearance, area.cutouts)
   );
 }
 
@@ -120,10 +130,13 @@ export function findDefaultPosition(
   size: Size,
   area: AreaDraft,
 ): Position {
-  return (
-    CLEARANCES_MM.flatMap(clearanceMm =>
-      listCandidates(kind, size, area, clearanceMm),
-    ).find(position => isFree(position, size, area)) ??
-    getUsualPosition(kind, size, area)
-  );
+  for (const clearanceMm of CLEARANCES_MM) {
+    const position = listCandidates(kind, size, area, clearanceMm).find(
+      candidate => isFree(candidate, size, area, clearanceMm),
+    );
+    if (position) {
+      return position;
+    }
+  }
+  return getUsualPosition(kind, size, area);
 }

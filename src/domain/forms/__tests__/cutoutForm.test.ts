@@ -35,6 +35,12 @@ describe('the defaults', () => {
     });
   });
 
+  test('a window leaves a strip of tile beside a door', () => {
+    expect(
+      parseNewCutout('window', { ...doorWall, lengthMm: 3200 }).value.xMm,
+    ).toBe(1100);
+  });
+
   test('a door runs through the whole of a half-tiled wall', () => {
     expect(
       parseNewCutout('door', { ...wall, widthMm: 1200 }).value,

@@ -35,12 +35,18 @@ export function AreaList({
   if (areas.length === 0) {
     return (
       <EmptyState
+        icon="ruler-square"
         title="No areas yet"
         message="Measure a whole room in one go, or add a single floor or wall."
         actionLabel="Add room"
         onAction={onAddRoom}
       >
-        <Button variant="secondary" label="Add area" onPress={onAddArea} />
+        <Button
+          variant="text"
+          icon="plus"
+          label="Add area"
+          onPress={onAddArea}
+        />
       </EmptyState>
     );
   }
@@ -96,6 +102,7 @@ export function AreaList({
                   ? { label: 'Layout', tone: 'primary' }
                   : undefined
               }
+              isSample={area.isSample}
               onPress={() => onOpenArea(area.id)}
             />
           ))}

@@ -26,6 +26,7 @@ export function ProjectQuoteList({
   if (quotes.length === 0 && calculations.length === 0) {
     return (
       <EmptyState
+        icon="file-document-outline"
         title="No quotes yet"
         message="This project’s quotes and saved estimates appear here."
         actionLabel="Add quote"
