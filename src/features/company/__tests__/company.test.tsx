@@ -12,7 +12,7 @@ import {
   selectTab,
 } from '../../../../test/userActions';
 
-async function openCompany(seedRecords = async _repository => {}) {
+async function openCompany(seedRecords = async () => {}) {
   const phone = await createPhone();
   await seedRecords(phone.repository);
   await openScreen(phone, 'Company');

@@ -35,44 +35,46 @@ export function EntryContent({
 }: EntryContentProps): ReactElement {
   return (
     <View style={styles.content}>
-      <View style={styles.texts}>
-        {overline !== undefined && (
-          <Text variant="label" color="primary" isTabular>
-            {overline}
-          </Text>
-        )}
-        <Text variant="rowTitle">{title}</Text>
-        {text !== '' && <Text color="muted">{text}</Text>}
-      </View>
-      {isSample && !isEditing && <Badge label="Sample" tone="neutral" />}
-      {isEditing && (
-        <View style={styles.buttons}>
-          <IconButton
-            variant="tinted"
-            icon="pencil-outline"
-            label={`Edit ${title}`}
-            onPress={onEdit}
-          />
-          <IconButton
-            variant="muted"
-            icon="delete-outline"
-            label={`Delete ${title}`}
-            onPress={onDelete}
-          />
+      <View style={[styles.header, isEditing && styles.editingHeader]}>
+        <View style={styles.texts}>
+          {overline !== undefined && (
+            <Text variant="label" color="primary" isTabular>
+              {overline}
+            </Text>
+          )}
+          <Text variant="rowTitle">{title}</Text>
         </View>
-      )}
+        {isSample && !isEditing && <Badge label="Sample" tone="neutral" />}
+        {isEditing && (
+          <View style={styles.buttons}>
+            <IconButton
+              variant="tinted"
+              icon="pencil-outline"
+              label={`Edit ${title}`}
+              onPress={onEdit}
+            />
+            <IconButton
+              variant="muted"
+              icon="delete-outline"
+              label={`Delete ${title}`}
+              onPress={onDelete}
+            />
+          </View>
+        )}
+      </View>
+      {text !== '' && <Text color="muted">{text}</Text>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.s,
-    paddingBottom: spacing.l,
-  },
+  content: { flex: 1, gap: 2, paddingBottom: spacing.l },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.s },
+  editingHeader: { alignItems: 'center' },
   texts: { flex: 1, gap: 2 },
-  buttons: { flexDirection: 'row', marginRight: -spacing.s },
+  buttons: {
+    flexDirection: 'row',
+    marginTop: -spacing.xs,
+    marginRight: -spacing.s,
+  },
 });

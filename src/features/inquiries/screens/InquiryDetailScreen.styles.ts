@@ -2,8 +2,9 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme/tokens';
 
 export const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.s },
-  texts: { flex: 1, gap: spacing.xs },
+  header: { gap: spacing.s },
+  contactRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
+  contact: { flex: 1, minWidth: 0 },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -45,21 +45,10 @@ interface InquiryDetailViewProps {
 function InquiryHeader({ inquiry }: { inquiry: Inquiry }): ReactElement {
   const today = useToday();
   return (
-    <>
-      <View style={styles.identity}>
-        <View style={styles.texts}>
-          <Text role="heading" variant="title">
-            {inquiry.name}
-          </Text>
-          <Text selectable color="muted">
-            {inquiry.contact || 'No contact given'}
-          </Text>
-        </View>
-        <ContactButtons
-          phone={findPhoneNumber(inquiry.contact)}
-          email={findEmailAddress(inquiry.contact)}
-        />
-      </View>
+    <View style={styles.header}>
+      <Text role="heading" variant="title">
+        {inquiry.name}
+      </Text>
       <View style={styles.status}>
         <Badge {...INQUIRY_STATUS_BADGES[inquiry.status]} />
         {inquiry.isSample && <Badge label="Sample" tone="neutral" />}
@@ -67,7 +56,18 @@ function InquiryHeader({ inquiry }: { inquiry: Inquiry }): ReactElement {
           {formatReceivedDate(inquiry, today)}
         </Text>
       </View>
-    </>
+      {inquiry.contact !== '' && (
+        <View style={styles.contactRow}>
+          <Text selectable variant="input" style={styles.contact}>
+            {inquiry.contact}
+          </Text>
+          <ContactButtons
+            phone={findPhoneNumber(inquiry.contact)}
+            email={findEmailAddress(inquiry.contact)}
+          />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -110,7 +110,7 @@ export function InquiryDetailView({
         >
           <PageScrollView>
             <Section>
-              {isJustSaved && (
+              {isJustSaved && inquiry.status === 'new' && (
                 <Notice
                   tone="success"
                   icon="check-circle-outline"

@@ -9,7 +9,7 @@ import {
   selectTab,
 } from '../../../../test/userActions';
 
-async function openSettings(seedRecords = async _repository => {}) {
+async function openSettings(seedRecords = async () => {}) {
   const phone = await createPhone();
   await seedRecords(phone.repository);
   await launchApp(phone);

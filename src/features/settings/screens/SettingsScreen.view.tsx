@@ -31,7 +31,7 @@ export function SettingsView({
     <FormScreen {...screen} title="Settings">
       <Section title="Currency and units">
         <CurrencyField
-          hint="Applies to new records only. Saved prices keep their currency."
+          hint="Applies to new records only. Nothing is converted."
           {...form.getFieldProps('currencyCode')}
         />
         <ValueRow label="Units" value="Metric (m, mm, m², kg)" />
