@@ -51,7 +51,7 @@ function DocumentHeading({
           <Text
             variant="meta"
             color="muted"
-            style={{ width: FACT_LABEL_WIDTH * fontScale }}
+            style={{ minWidth: FACT_LABEL_WIDTH * fontScale }}
           >
             {label}
           </Text>
@@ -154,11 +154,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'flex-end',
     columnGap: spacing.m,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   amount: { flexShrink: 1 },
   badges: { flexDirection: 'row', gap: spacing.xs },
   fact: { flexDirection: 'row', gap: spacing.s },
-  factValue: { flex: 1 },
+  factValue: { flex: 1, minWidth: 0 },
   items: {
     gap: spacing.m,
     paddingVertical: spacing.m,

@@ -22,6 +22,7 @@ import {
   createQuoteFormValues,
   parseQuoteForm,
   toQuoteFormValues,
+  type QuoteFormValues,
 } from '../../../domain/forms/quoteForm';
 import { planProjectPrefill } from '../../../domain/forms/quotePrefill';
 import type { QuoteLine } from '../../../domain/types';
@@ -47,7 +48,7 @@ const emptyValues = createQuoteFormValues(
   { currencyCode: 'EUR', defaultTaxPct: 20 },
   STORY_TODAY,
 );
-const values = {
+const values: QuoteFormValues = {
   ...toQuoteFormValues(REFERENCE_QUOTE, QUOTE_PROJECT),
   storedStatus: null,
 };
@@ -99,7 +100,7 @@ export const Locked: Story = {
         null,
       ),
     ),
-    title: 'Edit Q-2027-001',
+    title: 'Edit quote',
   },
 };
 

@@ -106,7 +106,7 @@ function QuoteForm(sources: QuoteSources): ReactElement {
     <QuoteFormView
       {...formProps}
       {...useQuotePrefill(form)}
-      title={quote ? `Edit ${quote.number}` : 'New quote'}
+      title={quote ? 'Edit quote' : 'New quote'}
       servicesQuery={useQuery(readServices)}
       onCreateService={() => navigation.navigate('ServiceForm')}
       onRevert={revertToDraft}
