@@ -29,7 +29,7 @@ export function ToolkitView({
             calculations.length === 0 ? (
               <EmptyState
                 title="No estimates yet"
-                message="The ones you save appear here, ready to reuse."
+                message="The ones you save appear here."
                 actionLabel="New estimate"
                 onAction={tools.onOpenEstimator}
               />
