@@ -37,8 +37,7 @@ export const Typical: Story = {
 
 export const LongText: Story = {
   args: createFormProps({
-    ...values,
-    materialId: null,
+    ...emptyValues,
     materialName: LONG_NAME,
     supplier: LONG_NAME,
   }),
