@@ -23,8 +23,6 @@ export interface CutRun {
   footprint: Footprint;
   /** The extent along x of what remains of each tile. */
   length: number;
-  /** Two pieces of this length do not fit in one tile. */
-  isLong: boolean;
 }
 
 /** The contents of one row. They hold for every row that overlaps the same bands. */
@@ -42,6 +40,8 @@ export interface RowProfile {
   cutRuns: CutRun[];
   /** The elements of `cutRuns` that leave one rectangular piece. */
   rectangleRuns: CutRun[];
+  /** The elements of `rectangleRuns` that are too long for two to fit in one tile. */
+  longRectangleRuns: CutRun[];
 }
 
 export interface Row extends RowGroup {
@@ -100,13 +100,16 @@ function addCutRun(
   }
   const { minX, maxX } = footprint.box;
   const length = measureOverlap(minX, maxX, run.start, tileLength);
-  const isLong = 2 * length + grid.kerf > tileLength;
-  const cutRun = { run, footprint, length, isLong };
+
+  const cutRun = { run, footprint, length };
   profile.cutRuns.push(cutRun);
   if (footprint.kind === 'rectangle') {
     profile.rectangleRuns.push(cutRun);
     profile.rectangleCount += run.count;
-    profile.longRectangleCount += isLong ? run.count : 0;
+    if (2 * length + grid.kerf > tileLength) {
+      profile.longRectangleRuns.push(cutRun);
+      profile.longRectangleCount += run.count;
+    }
   } else {
     profile.irregularCount += run.count;
   }
@@ -126,6 +129,7 @@ function createProfile(
     yStrips: [],
     cutRuns: [],
     rectangleRuns: [],
+    longRectangleRuns: [],
   };
   for (const run of runs) {
     const footprint = getFootprint(run);

@@ -9,6 +9,8 @@ export interface SmallestCuts {
   width: number;
 }
 
+const NO_FLOOR: SmallestCuts = { length: 0, width: 0 };
+
 export interface PositionCounts {
   fullCount: number;
   irregularCount: number;
@@ -17,10 +19,12 @@ export interface PositionCounts {
   largeRectangleCount: number;
 }
 
+/** Stops at the first row that takes a cut below `floor`, and then returns the cuts so far. */
 export function findSmallestCuts(
   grid: Grid,
   rows: readonly Row[],
   originX: number,
+  floor: SmallestCuts = NO_FLOOR,
 ): SmallestCuts {
   const tileWidth = grid.y.tileSize;
   let length = grid.x.tileSize;
@@ -35,6 +39,9 @@ export function findSmallestCuts(
           measureOverlap(minY, maxY, row.start, tileWidth),
         );
       }
+    }
+    if (length < floor.length || width < floor.width) {
+      break;
     }
   }
   return { length, width };
@@ -52,8 +59,8 @@ function countLargeRectangles(
 ): number {
   const halfWidth = (grid.y.tileSize - grid.kerf) / 2;
   let count = 0;
-  for (const cutRun of profile.rectangleRuns) {
-    if (cutRun.isLong && measurePieceWidth(grid, row, cutRun) > halfWidth) {
+  for (const cutRun of profile.longRectangleRuns) {
+    if (measurePieceWidth(grid, row, cutRun) > halfWidth) {
       count += cutRun.run.count;
     }
   }

@@ -150,6 +150,21 @@ it('still tries the corner when there are many cutouts', () => {
   ).toBeLessThanOrEqual(planLayout(input).requiredTileCount);
 });
 
+it.each(LAYOUT_PATTERNS)(
+  'uses no more tiles than the balanced %s layout when there are many cutouts',
+  pattern => {
+    const cutouts = [0, 1, 2, 3, 4].map(index =>
+      createCutout(290 + index * 731, 2405 - index * 517, 170, 130),
+    );
+    const input = createInput({ cutouts, pattern });
+    expect(
+      findBestLayout(input, 'fewest_tiles').requiredTileCount,
+    ).toBeLessThanOrEqual(
+      findBestLayout(input, 'balanced_cuts').requiredTileCount,
+    );
+  },
+);
+
 it.each(['balanced_cuts', 'fewest_tiles'] as const)(
   'matches a plan of every candidate for %s',
   objective => {
