@@ -1,3 +1,4 @@
+import { WIDTH_LABELS } from '../areaText';
 import {
   DEFAULT_LAYOUT_SETTINGS,
   parseKerfMm,
@@ -73,7 +74,7 @@ function parseArea(
   const { surface } = values;
   const size = parseAreaSize(
     values,
-    surface === 'wall' ? 'a height' : 'a width',
+    `a ${WIDTH_LABELS[surface].toLowerCase()}`,
   );
   return size.ok
     ? {

@@ -23,6 +23,7 @@ export { PHASE_COUNTS } from './grid';
 export { listJoints, type Joints, type SegmentMm } from './joints';
 export {
   describeChalkLine,
+  describeCounts,
   describeDrawing,
   describeNotches,
   describeSharedTile,
@@ -38,6 +39,7 @@ export {
   findLatestEstimate,
   isDraftChanged,
   isSameSettings,
+  isSameTile,
   toStoredDraft,
   type LayoutDraft,
   type PlannedArea,

@@ -78,13 +78,22 @@ export function isDraftChanged(
 }
 
 /** A tile turned by 90° comes out of the same box. */
-function isSameTile(first: TileSize, second: TileSize): boolean {
+export function isSameTile(first: TileSize, second: TileSize): boolean {
   return (
     (first.tileLengthMm === second.tileLengthMm &&
       first.tileWidthMm === second.tileWidthMm) ||
     (first.tileLengthMm === second.tileWidthMm &&
       first.tileWidthMm === second.tileLengthMm)
   );
+}
+
+function toSavedSettings({
+  id,
+  isSample,
+  areaId,
+  ...settings
+}: SavedLayout): LayoutSettings {
+  return settings;
 }
 
 function toEstimateSettings({
@@ -127,8 +136,9 @@ export function toStoredDraft(
   stored: StoredArea,
   estimate: EstimateInput | null,
 ): LayoutDraft {
-  const settings =
-    stored.savedLayout ?? (estimate && toEstimateSettings(estimate));
+  const settings = stored.savedLayout
+    ? toSavedSettings(stored.savedLayout)
+    : estimate && toEstimateSettings(estimate);
   return { area: stored.area, settings, stored };
 }
 
@@ -143,7 +153,7 @@ export function createEstimateDraft(
     area: stored?.area ?? toPlannedArea(area),
     settings:
       savedLayout && isSameTile(savedLayout, estimate)
-        ? savedLayout
+        ? toSavedSettings(savedLayout)
         : toEstimateSettings(estimate),
     stored,
   };

@@ -1,3 +1,4 @@
+import { SURFACE_LABELS } from '../areaText';
 import { formatCount, formatDimensions, formatNumber } from '../numberFormat';
 import type { LayoutPattern, Surface } from '../types';
 import type { AreaLayout } from './areaLayout';
@@ -11,6 +12,7 @@ import {
 import type {
   CutListEntry,
   LayoutInput,
+  LayoutPlan,
   RectangleMm,
   SharedTile,
 } from './types';
@@ -128,11 +130,21 @@ function describeSetup(input: LayoutInput, surface: Surface): string[] {
   const direction =
     input.rowDirection === 'along_width' ? crossDirection : 'along the length';
   return [
-    `${surface === 'wall' ? 'Wall' : 'Floor'} ${formatDimensions(input.surfaceLengthMm, input.surfaceWidthMm)}`,
+    `${SURFACE_LABELS[surface]} ${formatDimensions(input.surfaceLengthMm, input.surfaceWidthMm)}`,
     `Tile ${formatNumber(input.tileLengthMm)} × ${formatNumber(input.tileWidthMm)} mm, ${formatNumber(input.jointWidthMm)} mm joint`,
     `${PATTERN_NAMES[input.pattern]}, rows ${direction}`,
     `${formatNumber(input.perimeterGapMm)} mm perimeter gap, ${formatNumber(input.kerfMm)} mm saw kerf`,
   ];
+}
+
+function describeSmallestCut({ smallestCutMm }: LayoutPlan): string {
+  return smallestCutMm === null
+    ? 'No cuts'
+    : `Smallest cut ${formatCutMm(smallestCutMm)} mm`;
+}
+
+export function describeCounts(plan: LayoutPlan): string {
+  return `${formatCount(plan.fullTileCount, 'whole tile')} and ${formatCount(plan.cutTileCount, 'cut tile')}. ${describeSmallestCut(plan)}`;
 }
 
 /** What the drawing shows, for a screen reader. */
@@ -146,7 +158,7 @@ export function describeDrawing(
     ...(input.cutouts.length > 0
       ? [formatCount(input.cutouts.length, 'cutout')]
       : []),
-    `${formatCount(plan.fullTileCount, 'whole tile')} and ${formatCount(plan.cutTileCount, 'cut tile')}`,
+    describeCounts(plan),
     ...listChalkLines(input).map(
       line => `Chalk line ${describeChalkLine(line, surface)}`,
     ),
@@ -166,9 +178,7 @@ export function formatLayoutText(
   const totals = [
     `${formatNumber(plan.fullTileCount)} whole, ${formatNumber(plan.cutTileCount)} cut`,
     `${formatCount(plan.requiredTileCount, 'tile')} used, with no allowance for breakage`,
-    plan.smallestCutMm === null
-      ? 'No cuts'
-      : `Smallest cut ${formatCutMm(plan.smallestCutMm)} mm`,
+    describeSmallestCut(plan),
   ];
   const cuts = plan.cutList.flatMap(entry => [
     `${entry.letter}: ${formatCutSize(entry, input)}, ${formatCount(entry.pieceCount, 'piece')}`,

@@ -4,9 +4,10 @@ import { OptionRow } from '../../../components/modals/OptionRow';
 import { Sheet } from '../../../components/modals/Sheet';
 import { QueryBoundary } from '../../../components/screen/QueryBoundary';
 import { Text } from '../../../components/ui/Text';
+import { describeArea } from '../../../domain/areaText';
 import { useQuery } from '../../../hooks/useQuery';
 import { spacing } from '../../../theme/tokens';
-import { describeArea } from '../describeArea';
+
 import { readStoredAreas } from '../readPlannerData';
 
 interface AreaPickerSheetProps {

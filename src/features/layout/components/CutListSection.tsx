@@ -17,7 +17,7 @@ import { radius, size, spacing } from '../../../theme/tokens';
 import { PieceThumbnail } from '../drawing/PieceThumbnail';
 
 /** Many cutouts give over a hundred entries, each with its own drawing. */
-const INITIAL_ROW_COUNT = 20;
+const INITIAL_ROW_COUNT = 40;
 
 interface CutRowProps {
   entry: CutListEntry;

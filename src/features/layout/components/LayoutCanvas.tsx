@@ -12,6 +12,7 @@ import {
   type LayoutOrigin,
   type PlannedArea,
 } from '../../../domain/layout';
+import { formatMetres } from '../../../domain/numberFormat';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { radius, spacing } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
@@ -34,12 +35,14 @@ interface LayoutCanvasProps {
 }
 
 function listScaleNotes(
+  area: PlannedArea,
   frame: Frame,
   isScrollable: boolean,
   stride: number,
 ): string[] {
   return [
-    isScrollable && 'Swipe sideways to see the rest.',
+    isScrollable &&
+      `Swipe sideways to see all ${formatMetres(area.lengthMm)} m.`,
     frame.scaleX !== frame.scaleY &&
       'The short side is drawn larger than scale.',
     stride > 1 && `Each drawn tile stands for ${stride} × ${stride} tiles.`,
@@ -84,6 +87,7 @@ export function LayoutCanvas({
   const dragHandlers = useGridDrag({ frame, input, onMove, onDraggingChange });
   const isScrollable = Math.floor(frame.width) > availableWidth;
   const notes = listScaleNotes(
+    area,
     frame,
     isScrollable && !isMoving,
     getJointStride(frame, input),

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { NumberField } from '../../../components/form/NumberField';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
+import { toOptions } from '../../../components/ui/option';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import { SURFACE_LABELS, WIDTH_LABELS } from '../../../domain/areaText';
 import type { LayoutFormValues } from '../../../domain/forms/layoutForm';
 import { COMMON_TILE_SIZES, formatTileSize } from '../../../domain/tileSizes';
+import { SURFACES } from '../../../domain/types';
 import type { Form } from '../../../hooks/useForm';
 
-const SURFACE_OPTIONS = [
-  { value: 'floor', label: 'Floor' },
-  { value: 'wall', label: 'Wall' },
-] as const;
+const SURFACE_OPTIONS = toOptions(SURFACES, SURFACE_LABELS);
 
 const TILE_OPTIONS = COMMON_TILE_SIZES.map(tile => ({
   value: formatTileSize(tile),
@@ -46,7 +46,7 @@ export function SurfaceFields({
           {...form.getFieldProps('length')}
         />
         <NumberField
-          label={value === 'wall' ? 'Height' : 'Width'}
+          label={WIDTH_LABELS[value]}
           unit="m"
           {...form.getFieldProps('width')}
         />

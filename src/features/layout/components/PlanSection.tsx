@@ -35,7 +35,7 @@ interface PlanSectionProps {
   advice: readonly LayoutAdvice[];
   isMoving: boolean;
   onChange: (changes: Partial<LayoutSettings>) => void;
-  onMovingChange: (isMoving: boolean) => void;
+  onStartMoving: () => void;
   /** The drawing. */
   children: ReactNode;
 }
@@ -47,7 +47,7 @@ export function PlanSection({
   advice,
   isMoving,
   onChange,
-  onMovingChange,
+  onStartMoving,
   children,
 }: PlanSectionProps): ReactElement {
   const isTurned = settings.rowDirection === 'along_width';
@@ -82,9 +82,10 @@ export function PlanSection({
           />
           <Button
             variant="secondary"
-            icon={isMoving ? 'check' : 'cursor-move'}
-            label={isMoving ? 'Done' : 'Move grid'}
-            onPress={() => onMovingChange(!isMoving)}
+            icon="cursor-move"
+            label="Move grid"
+            isDisabled={isMoving}
+            onPress={onStartMoving}
           />
         </ButtonRow>
       </View>

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
+import { describeArea } from '../../../domain/areaText';
 import type { LayoutDraft, PlannedDraft } from '../../../domain/layout';
 import { formatTileSize } from '../../../domain/tileSizes';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { spacing } from '../../../theme/tokens';
-import { describeArea, getDraftTitle } from '../describeArea';
+import { getDraftTitle } from '../areaLabels';
 
 interface SummaryRowProps {
   draft: LayoutDraft & PlannedDraft;
@@ -44,7 +45,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.xs,
 
-    paddingTop: spacing.s,
+    paddingTop: spacing.m,
 
     paddingLeft: spacing.l,
     paddingRight: spacing.s,

@@ -47,24 +47,45 @@ export function DrawingLabel({
   );
 }
 
-/** Shrinks to fit `box`, and is left out where it would be unreadable. */
+/** The extent of `text` once it is shrunk to fit the centre of a box, or null where it would be unreadable. */
+export function fitLabel(
+  text: string,
+  { left, top, right, bottom }: Box,
+): Box | null {
+  const width = estimateLabelWidth(text);
+  const sizeRatio = Math.min(
+    1,
+    (right - left - 2) / width,
+    (bottom - top - 1) / FULL_SIZE,
+  );
+  if (sizeRatio < MIN_SIZE_RATIO) {
+    return null;
+  }
+  const insetX = (right - left - width * sizeRatio) / 2;
+  const insetY = (bottom - top - FULL_SIZE * sizeRatio) / 2;
+  return {
+    left: left + insetX,
+    top: top + insetY,
+    right: right - insetX,
+    bottom: bottom - insetY,
+  };
+}
+
 export function BoxLabel({
-  box: { left, top, right, bottom },
+  box,
   ...label
 }: Pick<DrawingLabelProps, 'text' | 'color'> & {
   box: Box;
 }): ReactElement | null {
-  const sizeRatio = Math.min(
-    1,
-    (right - left - 2) / estimateLabelWidth(label.text),
-    (bottom - top - 1) / FULL_SIZE,
-  );
-  return sizeRatio < MIN_SIZE_RATIO ? null : (
-    <DrawingLabel
-      {...label}
-      x={(left + right) / 2}
-      y={(top + bottom) / 2}
-      sizeRatio={sizeRatio}
-    />
+  const extent = fitLabel(label.text, box);
+  return (
+    extent && (
+      <DrawingLabel
+        {...label}
+        x={(box.left + box.right) / 2}
+        y={(box.top + box.bottom) / 2}
+        sizeRatio={(extent.bottom - extent.top) / FULL_SIZE}
+      />
+    )
   );
 }

@@ -92,8 +92,17 @@ function UnmemoizedLayoutSvg({
       height={top + frame.height + bottom}
     >
       <G transform={`translate(${left} ${top})`}>
-        <TileLayer frame={frame} input={input} />
-        <OutlineLayer frame={frame} cutouts={area.cutouts} />
+        <TileLayer frame={frame} input={input}>
+          <OutlineLayer frame={frame} cutouts={area.cutouts} />
+          {chalkLines.map((line, index) => (
+            <ChalkMark
+              key={index}
+              frame={frame}
+              line={line}
+              laneIndex={(line.rowNumber ?? 1) - 1}
+            />
+          ))}
+        </TileLayer>
         <Dimension
           axis="x"
           start={0}
@@ -110,14 +119,6 @@ function UnmemoizedLayoutSvg({
           text={`${formatMetres(area.widthMm)} m`}
           color="muted"
         />
-        {chalkLines.map((line, index) => (
-          <ChalkMark
-            key={index}
-            frame={frame}
-            line={line}
-            laneIndex={(line.rowNumber ?? 1) - 1}
-          />
-        ))}
       </G>
     </Svg>
   );

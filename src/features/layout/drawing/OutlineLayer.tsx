@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
+import { CUTOUT_KIND_LABELS } from '../../../domain/cutout';
 import type { Cutout } from '../../../domain/types';
 import { useTheme } from '../../../theme/useTheme';
 import { BoxLabel } from './DrawingLabel';
@@ -10,7 +11,7 @@ const OUTLINE_WIDTH = 2;
 /** Absorbs rounding in the test for a cutout that reaches a wall. */
 const EDGE_TOLERANCE = 0.01;
 
-const CUTOUT_LABELS = { door: 'Door', window: 'Window', fixture: 'Fixture' };
+const NO_OPEN_SIDES = { left: false, top: false, right: false, bottom: false };
 
 function findOpenSides(frame: Frame, box: Box): Record<keyof Box, boolean> {
   return {
@@ -21,7 +22,7 @@ function findOpenSides(frame: Frame, box: Box): Record<keyof Box, boolean> {
   };
 }
 
-/** Covers the surface's outline where the cutout reaches it, so that an L-shaped room reads as one. */
+/** A corner or a door covers the surface's outline where it reaches it, so that an L-shaped room reads as one. */
 function CutoutShape({
   frame,
   cutout,
@@ -35,7 +36,10 @@ function CutoutShape({
   if (left >= right || top >= bottom) {
     return null;
   }
-  const isOpen = findOpenSides(frame, box);
+  const isOpen =
+    cutout.kind === 'corner' || cutout.kind === 'door'
+      ? findOpenSides(frame, box)
+      : NO_OPEN_SIDES;
   const cover = {
     left: isOpen.left ? left - OUTLINE_WIDTH : left,
     top: isOpen.top ? top - OUTLINE_WIDTH : top,
@@ -62,7 +66,11 @@ function CutoutShape({
         strokeLinecap="square"
       />
       {cutout.kind !== 'corner' && (
-        <BoxLabel text={CUTOUT_LABELS[cutout.kind]} box={box} color="muted" />
+        <BoxLabel
+          text={CUTOUT_KIND_LABELS[cutout.kind]}
+          box={box}
+          color="muted"
+        />
       )}
     </G>
   );

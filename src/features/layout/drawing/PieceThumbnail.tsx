@@ -53,16 +53,23 @@ export function PieceThumbnail({
         transform={`translate(${(SIDE - frame.width) / 2} ${(SIDE - frame.height) / 2})`}
       >
         <Path
-          d={traceBoxes([piece, ...entry.notches].map(toBox))}
-          fillRule="evenodd"
-          fill={colors.onCutTile}
-          fillOpacity={0.45}
-        />
-        <Path
           d={traceBoxes([toBox(tile)])}
           fill="none"
           stroke={colors.border}
+          strokeDasharray={[2, 2]}
         />
+        <Path
+          d={traceBoxes([toBox(piece)])}
+          fill={colors.cutTile}
+          stroke={colors.onCutTile}
+        />
+        {entry.notches.length > 0 && (
+          <Path
+            d={traceBoxes(entry.notches.map(toBox))}
+            fill={colors.surface}
+            stroke={colors.onCutTile}
+          />
+        )}
       </G>
     </Svg>
   );

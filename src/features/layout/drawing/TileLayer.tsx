@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 import {
   createLayoutDrawing,
@@ -7,7 +7,7 @@ import {
   type RectangleMm,
 } from '../../../domain/layout';
 import { useTheme } from '../../../theme/useTheme';
-import { BoxLabel } from './DrawingLabel';
+import { BoxLabel, fitLabel } from './DrawingLabel';
 import { projectRectangle, type Box, type Frame } from './frame';
 import {
   getJointStride,
@@ -17,22 +17,31 @@ import {
   traceSegments,
 } from './paths';
 
+const HATCH_OPACITY = 0.25;
 const MAX_JOINT_WIDTH = 1.5;
 const MAX_JOINT_SHARE = 0.18;
+
+interface TileLayerProps {
+  frame: Frame;
+  input: LayoutInput;
+  /** Drawn over the tiles and under their letters. */
+  children: ReactNode;
+}
 
 /** Whole and cut tiles, their joints and the letters of the cut list. */
 export function TileLayer({
   frame,
   input,
-}: {
-  frame: Frame;
-  input: LayoutInput;
-}): ReactElement {
+  children,
+}: TileLayerProps): ReactElement {
   const { colors } = useTheme();
   const toBox = (rectangle: RectangleMm): Box =>
     projectRectangle(frame, rectangle);
   const { tiledRegions, cutRegions, labels } = createLayoutDrawing(input);
   const cutBoxes = cutRegions.map(toBox);
+  const letterBoxes = labels.flatMap(
+    ({ letter, box }) => fitLabel(letter, toBox(box)) ?? [],
+  );
   const stride = getJointStride(frame, input);
   const { rowScale, smallestPitch } = measurePitches(frame, input);
   const { rowJoints, endJoints, endDashesMm } = listJoints(input, stride);
@@ -44,7 +53,7 @@ export function TileLayer({
         d={traceHatching(cutBoxes)}
         fill="none"
         stroke={colors.onCutTile}
-        strokeOpacity={0.18}
+        strokeOpacity={HATCH_OPACITY}
         strokeWidth={0.8}
       />
       {/* Joints have the background's color, so they need no clipping. */}
@@ -66,6 +75,8 @@ export function TileLayer({
           }
         />
       </G>
+      {children}
+      <Path d={traceBoxes(letterBoxes)} fill={colors.cutTile} />
       {labels.map(({ letter, box }, index) => (
         <BoxLabel
           key={index}

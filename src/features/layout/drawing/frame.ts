@@ -1,7 +1,7 @@
 import type { PlannedArea, RectangleMm } from '../../../domain/layout';
 
 // Numbers without an `Mm` suffix in this directory are points.
-const MAX_HEIGHT = 340;
+const MAX_HEIGHT = 315;
 /** A thin surface grows past the screen width or `MAX_HEIGHT` until it is this thick. */
 const LEGIBLE_THICKNESS = 72;
 /** Android draws an SVG into one bitmap, which must stay under 4,096 pixels. */

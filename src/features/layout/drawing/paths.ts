@@ -6,6 +6,7 @@ import { projectX, projectY, type Box, type Frame } from './frame';
 const HATCH_SPACING = 7;
 /** Joints closer than this would merge into a flat color. */
 const MIN_JOINT_SPACING = 3;
+const BLOCK_SPACING = 8;
 
 function formatPoint(x: number, y: number): string {
   return `${x.toFixed(2)} ${y.toFixed(2)}`;
@@ -78,7 +79,8 @@ export function measurePitches(
 
 /** How many tiles each drawn tile stands for along a side. It bounds the number of joints. */
 export function getJointStride(frame: Frame, input: LayoutInput): number {
-  return Math.ceil(
-    MIN_JOINT_SPACING / measurePitches(frame, input).smallestPitch,
-  );
+  const { smallestPitch } = measurePitches(frame, input);
+  return smallestPitch >= MIN_JOINT_SPACING
+    ? 1
+    : Math.ceil(BLOCK_SPACING / smallestPitch);
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useDependencies } from '../../../contexts/DependenciesContext';
 import { useToast } from '../../../contexts/ToastContext';
 import type { Repository } from '../../../data/repository';
+import { getDefaultName } from '../../../domain/areaText';
 import type { NewAreaTarget } from '../../../domain/forms/layoutForm';
 import type { PlannedArea, PlannedDraft } from '../../../domain/layout';
 import type { LayoutSettings } from '../../../domain/types';
@@ -21,7 +22,7 @@ interface LayoutSaving {
 
 /** Resolves with true when the area is the first of its project. */
 async function writeArea(
-  { areas }: Repository,
+  { areas, rooms }: Repository,
   id: string,
   area: PlannedArea,
   { projectId, name }: NewAreaTarget,
@@ -29,12 +30,16 @@ async function writeArea(
   const otherAreas = (await areas.listByProject(projectId)).filter(
     other => other.id !== id,
   );
+  const defaultName = getDefaultName('Room', [
+    ...(await rooms.listByProject(projectId)),
+    ...otherAreas,
+  ]);
   await areas.save({
     ...area,
     id,
     projectId,
     roomId: null,
-    name: name || `Room ${otherAreas.length + 1}`,
+    name: name || defaultName,
   });
   return otherAreas.length === 0;
 }

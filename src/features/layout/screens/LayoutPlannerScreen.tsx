@@ -10,9 +10,9 @@ import {
 import { useDeletion } from '../../../hooks/useDeletion';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import type { StackScreenProps } from '../../../navigation/types';
+import { getDraftTitle } from '../areaLabels';
 import { NewAreaSheet } from '../components/NewAreaSheet';
 import { SizesSheet } from '../components/SizesSheet';
-import { getDraftTitle } from '../describeArea';
 import { useLayoutPlanning } from '../hooks/useLayoutPlanning';
 import { useLayoutSaving } from '../hooks/useLayoutSaving';
 import {

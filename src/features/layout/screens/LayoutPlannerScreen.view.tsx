@@ -1,11 +1,12 @@
-import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 import { Screen } from '../../../components/screen/Screen';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { MenuRow } from '../../../components/ui/MenuRow';
 import { Section } from '../../../components/ui/Section';
 import { UnderlineTabs } from '../../../components/ui/UnderlineTabs';
 import {
+  describeCounts,
   listLayoutAdvice,
   moveOrigin,
   type AreaLayout,
@@ -18,12 +19,13 @@ import {
 } from '../../../domain/layout';
 import type { LayoutSettings } from '../../../domain/types';
 import type { SaveStatus } from '../../../hooks/useSave';
+import { getSurfaceIcon } from '../areaLabels';
 import { LayoutCanvas } from '../components/LayoutCanvas';
 import { LayoutDetails } from '../components/LayoutDetails';
-import { PlannerFooter } from '../components/PlannerFooter';
+import { LayoutSaveBar } from '../components/LayoutSaveBar';
+import { NudgePad } from '../components/NudgePad';
 import { PlanSection } from '../components/PlanSection';
 import { SummaryRow } from '../components/SummaryRow';
-import { describeArea, getSurfaceIcon } from '../describeArea';
 
 export interface LayoutPlannerViewProps {
   draft: LayoutDraft & PlannedDraft;
@@ -74,8 +76,7 @@ function AreaActions({
       <Section isList>
         <MenuRow
           icon={getSurfaceIcon(stored.area)}
-          label="Area and cutouts"
-          value={describeArea(stored.area)}
+          label="Edit area and cutouts"
           onPress={onEditArea}
         />
         {stored.savedLayout && (
@@ -110,6 +111,16 @@ export function LayoutPlannerView(props: LayoutPlannerViewProps): ReactElement {
   const setOrigin = (origin: LayoutOrigin): void =>
     onChange({ ...origin, originMode: 'manual' });
 
+  const announcement =
+    isMoving && layout && !layoutBeforeDrag && !isSearching
+      ? describeCounts(layout.plan)
+      : null;
+  useEffect(() => {
+    if (announcement) {
+      AccessibilityInfo.announceForAccessibility(announcement);
+    }
+  }, [announcement]);
+
   return (
     <Screen
       title="Layout"
@@ -120,17 +131,22 @@ export function LayoutPlannerView(props: LayoutPlannerViewProps): ReactElement {
           : undefined
       }
       footer={
-        layout && (
-          <PlannerFooter
-            draft={draft}
-            isMoving={isMoving}
-            saveStatus={props.saveStatus}
+        layout &&
+        (isMoving ? (
+          <NudgePad
+            surface={area.surface}
             onNudge={(deltaXMm, deltaYMm) =>
               setOrigin(moveOrigin(layout.input, deltaXMm, deltaYMm))
             }
+            onDone={() => props.onMovingChange(false)}
+          />
+        ) : (
+          <LayoutSaveBar
+            draft={draft}
+            saveStatus={props.saveStatus}
             onSave={props.onSave}
           />
-        )
+        ))
       }
     >
       {areaTitles.length > 1 && (
@@ -161,7 +177,7 @@ export function LayoutPlannerView(props: LayoutPlannerViewProps): ReactElement {
               }
               isMoving={isMoving}
               onChange={onChange}
-              onMovingChange={props.onMovingChange}
+              onStartMoving={() => props.onMovingChange(true)}
             >
               <LayoutCanvas
                 area={area}

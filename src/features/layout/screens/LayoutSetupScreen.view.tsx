@@ -5,15 +5,16 @@ import { IconTile } from '../../../components/ui/IconTile';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Section } from '../../../components/ui/Section';
 import { Text } from '../../../components/ui/Text';
+import { describeArea } from '../../../domain/areaText';
 import type { LayoutFormValues } from '../../../domain/forms/layoutForm';
 import type { StoredArea } from '../../../domain/layout';
 import type { Form } from '../../../hooks/useForm';
+import { getSurfaceIcon } from '../areaLabels';
 import {
   SpacingFields,
   SurfaceFields,
   TileFields,
 } from '../components/LayoutFields';
-import { describeArea, getSurfaceIcon } from '../describeArea';
 
 interface LayoutSetupViewProps {
   form: Form<LayoutFormValues>;
