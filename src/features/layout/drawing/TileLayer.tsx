@@ -67,6 +67,8 @@ export function TileLayer({
       >
         <Path d={traceSegments(frame, rowJoints)} />
         <Path
+          // iOS ignores the removal of strokeDasharray, so a new pattern needs a new path.
+          key={input.pattern}
           d={traceSegments(frame, endJoints)}
           strokeDasharray={
             endDashesMm.length > 0
