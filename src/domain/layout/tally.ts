@@ -58,10 +58,14 @@ function countLargeRectangles(
   profile: RowProfile,
 ): number {
   const halfWidth = (grid.y.tileSize - grid.kerf) / 2;
+  // A piece is over half a tile wide unless its box is too thin or overlaps too little of the row.
+  const latestMinY = row.start + grid.y.tileSize - halfWidth;
+  const earliestMaxY = row.start + halfWidth;
   let count = 0;
-  for (const cutRun of profile.longRectangleRuns) {
-    if (measurePieceWidth(grid, row, cutRun) > halfWidth) {
-      count += cutRun.run.count;
+  for (const { footprint, run } of profile.longRectangleRuns) {
+    const { minY, maxY } = footprint.box;
+    if (minY < latestMinY && maxY > earliestMaxY && maxY - minY > halfWidth) {
+      count += run.count;
     }
   }
   return count;
