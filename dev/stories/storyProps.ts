@@ -42,6 +42,7 @@ export function createStaticForm<Values>(
       error: errors[name],
       onChange: noop,
     }),
+    focusField: noop,
     setValues: noop,
     submit: noop,
   };

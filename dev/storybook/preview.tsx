@@ -4,13 +4,21 @@ import '../preview.css';
 import { previewDependencies } from '../standIns/previewDependencies';
 import { StoryProviders } from '../stories/StoryProviders';
 
+let fontScale = 1;
+
+// A browser has no system font scale, and resets this one on each resize.
+function applyFontScale(): void {
+  Dimensions.get('window').fontScale = fontScale;
+}
+Dimensions.addEventListener('change', applyFontScale);
+
 export default {
   parameters: { layout: 'fullscreen' },
   initialGlobals: { fontScale: 1 },
   decorators: [
     (Story, { id, globals }) => {
-      // A browser has no system font scale, so the large-text screenshots set one here.
-      Dimensions.get('window').fontScale = Number(globals.fontScale);
+      fontScale = Number(globals.fontScale);
+      applyFontScale();
       return (
         <StoryProviders key={id} dependencies={previewDependencies}>
           <Story />

@@ -23,6 +23,7 @@ export interface Form<Values> {
   getFieldProps: <Name extends keyof Values>(
     name: Name,
   ) => FieldProps<Values[Name]>;
+  focusField: (name: keyof Values) => void;
   /** Clears the errors of the changed fields. */
   setValues: (changes: Partial<Values>) => void;
   /** Calls `onValid` with the parsed value, or shows the errors and moves to the first. */
@@ -116,6 +117,7 @@ export function useForm<Values extends object>(
       error: errors[name],
       ...fields.callbacks[name],
     }),
+    focusField: name => fields.focusFirstOf([name]),
     setValues,
     submit(parse, onValid) {
       const result = parse(values);

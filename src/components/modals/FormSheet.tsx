@@ -4,6 +4,7 @@ import { Portal } from 'react-native-paper';
 import type { FormResult } from '../../domain/forms/parseFields';
 import { useConfirmDiscard } from '../../hooks/useDiscardPrompt';
 import { useForm, type Form } from '../../hooks/useForm';
+import { useInitialFocus } from '../../hooks/useInitialFocus';
 import type { SaveStatus } from '../../hooks/useSave';
 import { spacing } from '../../theme/tokens';
 import { FormScrollView } from '../form/FormScrollView';
@@ -18,6 +19,8 @@ interface FormSheetProps<Values, Output> {
   /** The owner closes the sheet once it has used the value. */
   onSubmit: (value: Output) => void;
   onClose: () => void;
+  /** Takes the keyboard when the sheet opens, if it is empty. */
+  initialFocus?: keyof Values;
   saveStatus?: SaveStatus;
   /** A second button, such as Remove. */
   secondaryButton?: ReactNode;
@@ -29,6 +32,7 @@ function FormSheetContent<Values extends object, Output>(
 ): ReactElement {
   const form = useForm(props.initialValues);
   const confirmDiscard = useConfirmDiscard();
+  useInitialFocus(form, props.initialFocus);
   return (
     <SheetFrame
       title={props.title}

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
   Keyboard,
@@ -50,7 +50,8 @@ export function SheetFrame({
   });
 
   useSheetRegistration();
-  useEffect(() => Keyboard.dismiss(), []);
+  // A layout effect, so that a FormSheet can focus its own field afterwards.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   async function dismissSheet(): Promise<void> {
     if (!confirmClose || (await confirmClose())) {

@@ -10,6 +10,9 @@ interface CheckRowProps {
   description?: string;
   value: boolean;
   onChange: (isChecked: boolean) => void;
+  /** A figure at the end of the row. */
+  figure?: string;
+  /** A drawing at the end of the row. */
   trailing?: ReactNode;
 }
 
@@ -19,12 +22,13 @@ export function CheckRow({
   description,
   value,
   onChange,
+  figure,
   trailing,
 }: CheckRowProps): ReactElement {
   return (
     <Touchable
       role="checkbox"
-      label={[label, description].filter(Boolean).join(', ')}
+      label={[label, description, figure].filter(Boolean).join(', ')}
       isSelected={value}
       onPress={() => onChange(!value)}
       style={styles.row}
@@ -42,6 +46,11 @@ export function CheckRow({
           </Text>
         )}
       </View>
+      {Boolean(figure) && (
+        <Text variant="label" isTabular>
+          {figure}
+        </Text>
+      )}
       {trailing}
     </Touchable>
   );

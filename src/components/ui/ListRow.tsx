@@ -33,17 +33,19 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = MIN_TEXT_WIDTH * fontScale;
+  const maxLineCount = Math.max(2, Math.ceil(2 * fontScale));
   const content = (
     <>
       {leading}
       <View style={styles.columns}>
         <View style={[styles.texts, { flexBasis }]}>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={maxLineCount}>
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="meta" color="muted" numberOfLines={2}>
+            <Text variant="meta" color="muted" numberOfLines={maxLineCount}>
               {subtitle}
             </Text>
           )}

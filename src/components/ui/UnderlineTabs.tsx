@@ -17,7 +17,7 @@ export function UnderlineTabs<Value extends string>({
       <HorizontalScroller
         {...group}
         role="tablist"
-        contentStyle={styles.grow}
+        contentStyle={[styles.grow, styles.content]}
         optionStyle={styles.grow}
         renderOption={({ value, label }) => {
           const isSelected = value === group.value;
@@ -51,8 +51,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  content: { paddingHorizontal: spacing.xs },
   grow: { flexGrow: 1 },
-  tab: { paddingHorizontal: spacing.m },
+  tab: { paddingHorizontal: spacing.s },
   underline: {
     position: 'absolute',
     left: 0,

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.m,
   },
   label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

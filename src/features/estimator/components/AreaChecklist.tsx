@@ -92,11 +92,7 @@ export function AreaChecklist(props: AreaChecklistProps): ReactElement {
                     : selectedIds.filter(id => id !== choice.id),
                 )
               }
-              trailing={
-                <Text variant="label" isTabular>
-                  {formatEstimateArea([choice.area])}
-                </Text>
-              }
+              figure={formatEstimateArea([choice.area])}
             />
           ))}
         </View>

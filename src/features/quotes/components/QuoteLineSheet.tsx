@@ -92,6 +92,7 @@ export function QuoteLineSheet({
       {...sheet}
       title={line ? 'Edit line' : 'New line'}
       initialValues={toQuoteLineFormValues(line, currencyCode)}
+      initialFocus="description"
       parse={parseQuoteLineForm}
       submitLabel={line ? 'Done' : 'Add'}
       secondaryButton={
