@@ -1,8 +1,9 @@
-import type { RecordInput, SavedLayout } from '../../domain/types';
+import type { Area, RecordInput, SavedLayout } from '../../domain/types';
 import { deleteRows } from '../links';
 import { selectRecord, selectRecords } from '../records';
 import { RECORD_FIELDS, type Table } from '../rowMapper';
 import { whereEquals, whereLinkedTo } from '../sql';
+import { AREAS } from './areas';
 import {
   createRecordRepository,
   saveInputs,
@@ -29,8 +30,11 @@ export const LAYOUTS: Table<SavedLayout> = {
 };
 
 export interface LayoutRepository extends ProjectChildRepository<SavedLayout> {
-  /** Replaces a layout of the same area that has another id. */
-  save(input: RecordInput<SavedLayout>): Promise<void>;
+  /** Replaces a layout of the same area that has another id. `newArea` is saved in the same transaction. */
+  save(
+    input: RecordInput<SavedLayout>,
+    newArea?: RecordInput<Area>,
+  ): Promise<void>;
   getByArea(areaId: string): Promise<SavedLayout | null>;
   removeByArea(areaId: string): Promise<void>;
 }
@@ -53,8 +57,11 @@ export function createLayoutRepository(
       database.read(reader =>
         selectRecord(reader, LAYOUTS, whereEquals('areaId', areaId)),
       ),
-    save: input =>
+    save: (input, newArea) =>
       database.write(async transaction => {
+        if (newArea) {
+          await saveInputs(transaction, AREAS, [newArea], getNow());
+        }
         await deleteRows(transaction, LAYOUTS.name, {
           sql: 'areaId = ? AND id <> ?',
           parameters: [input.areaId, input.id],

@@ -1,6 +1,6 @@
 import { createEstimateMaterials } from '../../domain/estimateMaterials';
 import type { Material, MaterialSummary } from '../../domain/types';
-import { requireRecord, selectRecords } from '../records';
+import { requireRecord, selectRecords, updateColumns } from '../records';
 import { RECORD_FIELDS, type Table } from '../rowMapper';
 import { hasRows, whereAll, whereEquals, type SqlFragment } from '../sql';
 import { CALCULATIONS } from './calculations';
@@ -50,7 +50,7 @@ export interface MaterialRepository extends ProjectChildRepository<
   MaterialSummary
 > {
   get(id: string): Promise<MaterialSummary | null>;
-  /** Adds the calculation's materials to the project, or updates the ones added before. */
+  /** Adds the calculation's materials to the project, or updates the ones added before. Links a calculation that has no project. */
   saveFromCalculation(calculationId: string, projectId: string): Promise<void>;
   isCalculationAdded(
     calculationId: string,
@@ -95,6 +95,11 @@ export function createMaterialRepository(
           }),
         );
         await saveInputs(transaction, MATERIALS, materials, getNow());
+        if (calculation.projectId === null) {
+          await updateColumns(transaction, CALCULATIONS.name, calculationId, {
+            projectId,
+          });
+        }
       }),
     isCalculationAdded: (calculationId, projectId) =>
       database.read(reader =>

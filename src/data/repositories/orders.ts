@@ -7,7 +7,7 @@ import type {
 import { selectPage, type Page, type PageRequest } from '../paging';
 import { selectRecords, updateColumns } from '../records';
 import { RECORD_FIELDS, type Table } from '../rowMapper';
-import { whereAll, whereEquals, whereIn } from '../sql';
+import { splitIntoBatches, whereAll, whereEquals, whereIn } from '../sql';
 import {
   addProjectName,
   createListByProject,
@@ -39,6 +39,8 @@ export const OPEN_ORDER = whereIn('status', ['planned', 'ordered']);
 
 const EXPECTED_DATE_NULLS_LAST = "COALESCE(expectedDate, '9999-12-31')";
 
+const RECENT_ORDER_COUNT = 50;
+
 export interface OrderRepository extends ProjectChildRepository<MaterialOrder> {
   /** Planned and ordered, across projects, by expected date with undated orders last. */
   listOpen(
@@ -48,6 +50,10 @@ export interface OrderRepository extends ProjectChildRepository<MaterialOrder> {
   listOpenBySupplier(
     supplier: string,
   ): Promise<WithProjectName<MaterialOrder>[]>;
+  /** The user's newest orders across projects, newest first, for suggesting suppliers. */
+  listRecent(): Promise<MaterialOrder[]>;
+  /** Moves those of `ids` that are planned to ordered. */
+  markOrdered(ids: readonly string[]): Promise<void>;
   setStatus(id: string, status: OrderStatus): Promise<void>;
 }
 
@@ -80,6 +86,24 @@ export function createOrderRepository(
           ),
         ),
       ),
+    listRecent: () =>
+      database.read(reader =>
+        selectRecords(
+          reader,
+          ORDERS,
+          { sql: 'isSample = 0' },
+          { orderBy: 'sequence DESC', limit: RECENT_ORDER_COUNT },
+        ),
+      ),
+    markOrdered: ids =>
+      database.write(async transaction => {
+        for (const batch of splitIntoBatches(ids, 1)) {
+          await transaction.execute(
+            `UPDATE orders SET status = 'ordered' WHERE status = 'planned' AND ${whereIn('id', batch).sql}`,
+            batch,
+          );
+        }
+      }),
     setStatus: (id, status) =>
       database.write(transaction =>
         updateColumns(transaction, ORDERS.name, id, { status }),

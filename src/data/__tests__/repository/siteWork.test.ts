@@ -96,6 +96,29 @@ describe('tasks', () => {
 });
 
 describe('orders', () => {
+  test('marks only planned orders as ordered', async () => {
+    const { repository, projectId } = await openWithProject();
+    const orders = ['planned', 'cancelled'].map(status =>
+      buildOrder({ projectId, status }),
+    );
+    for (const order of orders) {
+      await repository.orders.save(order);
+    }
+    await repository.orders.markOrdered(orders.map(order => order.id));
+    expect(await repository.orders.listByProject(projectId)).toMatchObject([
+      { status: 'ordered' },
+      { status: 'cancelled' },
+    ]);
+  });
+
+  test('lists a delivered order, and no sample, as recent', async () => {
+    const { repository, projectId } = await openWithProject();
+    const order = buildOrder({ projectId, status: 'delivered' });
+    await repository.orders.save(order);
+    await repository.loadSamples({ today: RECORD_DATE, currencyCode: 'EUR' });
+    expect(await repository.orders.listRecent()).toEqual([order]);
+  });
+
   test('pages open orders by expected date, undated last', async () => {
     const { repository, projectId } = await openWithProject();
     for (const expectedDate of [null, '2027-02-01', '2027-01-20']) {

@@ -4,7 +4,6 @@ import { ProjectPickerSheet } from '../../../components/records/ProjectPickerShe
 import { RecordBoundary } from '../../../components/screen/RecordBoundary';
 import type { Repository } from '../../../data/repository';
 import type { EstimateLabelValues } from '../../../domain/forms/estimateForm';
-import { useAction } from '../../../hooks/useAction';
 import { useAddEstimateMaterials } from '../../../hooks/useAddEstimateMaterials';
 import { useDeletion } from '../../../hooks/useDeletion';
 import { useQuery } from '../../../hooks/useQuery';
@@ -39,7 +38,6 @@ function LoadedCalculation(detail: CalculationDetail): ReactElement {
   const navigation = useNavigation<StackNavigation>();
   const addMaterials = useAddEstimateMaterials();
   const deleteRecord = useDeletion();
-  const runAction = useAction();
   const { status, save } = useSave();
   const [sheet, setSheet] = useState<'label' | 'project' | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -58,13 +56,6 @@ function LoadedCalculation(detail: CalculationDetail): ReactElement {
     void save(
       ({ calculations }) => calculations.save({ ...calculation, ...changes }),
       closeSheet,
-    );
-  }
-
-  function linkAndAddMaterials(projectId: string): void {
-    void runAction(
-      ({ calculations }) => calculations.save({ ...calculation, projectId }),
-      () => addMaterials(calculation.id, projectId),
     );
   }
 
@@ -110,7 +101,7 @@ function LoadedCalculation(detail: CalculationDetail): ReactElement {
       {sheet === 'project' && (
         <ProjectPickerSheet
           selectedId={null}
-          onSelect={({ id }) => linkAndAddMaterials(id)}
+          onSelect={({ id }) => addMaterials(calculation.id, id)}
           onClose={closeSheet}
         />
       )}

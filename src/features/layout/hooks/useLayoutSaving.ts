@@ -5,7 +5,11 @@ import type { Repository } from '../../../data/repository';
 import { getDefaultName } from '../../../domain/areaText';
 import type { NewAreaTarget } from '../../../domain/forms/layoutForm';
 import type { PlannedArea, PlannedDraft } from '../../../domain/layout';
-import type { LayoutSettings } from '../../../domain/types';
+import type {
+  LayoutSettings,
+  RecordInput,
+  SavedLayout,
+} from '../../../domain/types';
 import { useSave, type SaveStatus } from '../../../hooks/useSave';
 import { useStageOffer } from '../../../hooks/useStageOffer';
 
@@ -21,12 +25,13 @@ interface LayoutSaving {
 }
 
 /** Resolves with true when the area is the first of its project. */
-async function writeArea(
-  { areas, rooms }: Repository,
-  id: string,
+async function writeAreaWithLayout(
+  { areas, rooms, layouts }: Repository,
+  layout: RecordInput<SavedLayout>,
   area: PlannedArea,
   { projectId, name }: NewAreaTarget,
 ): Promise<boolean> {
+  const id = layout.areaId;
   const otherAreas = (await areas.listByProject(projectId)).filter(
     other => other.id !== id,
   );
@@ -34,7 +39,7 @@ async function writeArea(
     ...(await rooms.listByProject(projectId)),
     ...otherAreas,
   ]);
-  await areas.save({
+  await layouts.save(layout, {
     ...area,
     id,
     projectId,
@@ -49,32 +54,33 @@ export function useLayoutSaving(): LayoutSaving {
   const { status, save } = useSave();
   const showToast = useToast();
   const offerStage = useStageOffer();
-  // The area and its layout are two writes. A retry reuses the area's id, so it cannot add the area twice.
+  // A retry reuses the area's id, so it cannot add the area twice.
   const [newAreaIds] = useState(() => new Map<number, string>());
 
   // The repository replaces the area's previous layout, whatever its id.
-  const writeLayout = (
-    { layouts }: Repository,
+  const createLayout = (
     areaId: string,
     settings: LayoutSettings,
-  ): Promise<void> => layouts.save({ ...settings, id: generateId(), areaId });
+  ): RecordInput<SavedLayout> => ({ ...settings, id: generateId(), areaId });
 
   return {
     status,
     saveLayout: (areaId, settings) =>
       void save(
-        repository => writeLayout(repository, areaId, settings),
+        ({ layouts }) => layouts.save(createLayout(areaId, settings)),
         () => showToast('Layout saved'),
       ),
     saveNewArea(draftIndex, { area, settings }, target, onSaved) {
       const areaId = newAreaIds.get(draftIndex) ?? generateId();
       newAreaIds.set(draftIndex, areaId);
       void save(
-        async repository => {
-          const isFirstArea = await writeArea(repository, areaId, area, target);
-          await writeLayout(repository, areaId, settings);
-          return isFirstArea;
-        },
+        repository =>
+          writeAreaWithLayout(
+            repository,
+            createLayout(areaId, settings),
+            area,
+            target,
+          ),
         isFirstArea => {
           showToast('Area and layout saved');
           onSaved(areaId);

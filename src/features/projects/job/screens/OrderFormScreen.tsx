@@ -42,7 +42,7 @@ async function readFormData(
     return null;
   }
   const materials = await repository.materials.listByProject(projectId);
-  const openOrders = (await repository.orders.listOpen()).rows;
+  const recentOrders = await repository.orders.listRecent();
   return {
     projectId,
     order,
@@ -50,10 +50,10 @@ async function readFormData(
       ({ id }) => id === (order?.materialId ?? materialId),
     ),
     materials,
-    suppliers: listSuppliers([
-      ...newestOrders,
-      ...openOrders.filter(({ isSample }) => !isSample),
-    ]).slice(0, SUGGESTED_SUPPLIER_COUNT),
+    suppliers: listSuppliers([...newestOrders, ...recentOrders]).slice(
+      0,
+      SUGGESTED_SUPPLIER_COUNT,
+    ),
     defaultSupplier:
       newestOrders.find(({ isSample }) => !isSample)?.supplier ?? '',
   };
