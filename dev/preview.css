@@ -56,3 +56,8 @@ textarea {
     box-shadow: 0 0 0 8px #14171c;
   }
 }
+
+/* A mouse drag on the layout would select its letters. */
+svg text {
+  user-select: none;
+}

@@ -117,7 +117,9 @@ test('5. the estimator shows its results and the grout notice', async () => {
   await calculateRoom();
   ['12.00 m² net', '74 tiles', '10 boxes'].forEach(expectLabel);
   // 12 m² × 0.005 × 3 mm × 8 mm × 1.6 = 2.304 kg.
-  ['2.3 kg', '2', /^Grout figures are planning estimates/].forEach(expectText);
+  expectText('2.3 kg');
+  expectText('2');
+  expectText(/^Grout figures are planning estimates/);
 });
 
 test('6. a saved result is listed in History until it is deleted', async () => {

@@ -8,6 +8,7 @@ import { createStylesHook } from '../../theme/createStylesHook';
 import { size, spacing } from '../../theme/tokens';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
+import { SAMPLE_LABEL, SampleBadge } from '../ui/SampleBadge';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -64,7 +65,7 @@ export function TaskRow({
         />
       </Touchable>
       <Touchable
-        label={[title, subtitle, badge?.label, isSample && 'Sample']
+        label={[title, subtitle, badge?.label, isSample && SAMPLE_LABEL]
           .filter(Boolean)
           .join(', ')}
         onPress={() => onOpenTask(task)}
@@ -87,7 +88,7 @@ export function TaskRow({
         </View>
         <View style={styles.badges}>
           {badge && <Badge {...badge} />}
-          {isSample && <Badge label="Sample" tone="neutral" />}
+          {isSample && <SampleBadge />}
         </View>
       </Touchable>
     </View>

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { spacing } from '../../theme/tokens';
 import { Badge, type BadgeProps } from './Badge';
+import { SAMPLE_LABEL, SampleBadge } from './SampleBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -52,7 +53,7 @@ export function ListRow({
         </View>
         <View style={styles.figures}>
           <View style={styles.badges}>
-            {isSample && <Badge label="Sample" tone="neutral" />}
+            {isSample && <SampleBadge />}
             {badge && <Badge {...badge} />}
           </View>
           {Boolean(value) && (
@@ -64,7 +65,7 @@ export function ListRow({
       </View>
     </>
   );
-  const label = [title, subtitle, value, badge?.label, isSample && 'Sample']
+  const label = [title, subtitle, value, badge?.label, isSample && SAMPLE_LABEL]
     .filter(Boolean)
     .join(', ');
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../../components/ui/Badge';
 import { IconButton } from '../../../components/ui/IconButton';
+import { SampleBadge } from '../../../components/ui/SampleBadge';
 import { Text } from '../../../components/ui/Text';
 import { spacing } from '../../../theme/tokens';
 
@@ -44,7 +44,7 @@ export function EntryContent({
           )}
           <Text variant="rowTitle">{title}</Text>
         </View>
-        {isSample && !isEditing && <Badge label="Sample" tone="neutral" />}
+        {isSample && !isEditing && <SampleBadge />}
         {isEditing && (
           <View style={styles.buttons}>
             <IconButton

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { RunningBond } from '../../../components/ui/RunningBond';
+import { SampleBadge } from '../../../components/ui/SampleBadge';
 import { Text } from '../../../components/ui/Text';
 import type { BusinessProfile } from '../../../domain/types';
 import { createStylesHook } from '../../../theme/createStylesHook';
@@ -50,7 +50,7 @@ function BusinessCard({
         >
           {profile?.name || 'Your business'}
         </Text>
-        {profile?.isSample && <Badge label="Sample" tone="neutral" />}
+        {profile?.isSample && <SampleBadge />}
       </View>
       {contactLines.length > 0 && (
         <Text selectable color="onBrand">

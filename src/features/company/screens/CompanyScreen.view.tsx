@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { QueryBoundary } from '../../../components/screen/QueryBoundary';
 import { Screen } from '../../../components/screen/Screen';
-import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
+import { SampleBadge } from '../../../components/ui/SampleBadge';
 import { Text } from '../../../components/ui/Text';
 import { UnderlineTabs } from '../../../components/ui/UnderlineTabs';
 import type {
@@ -110,7 +110,7 @@ function SelectedPage({
       </Text>
       {text?.isSample && (
         <View style={styles.badge}>
-          <Badge label="Sample" tone="neutral" />
+          <SampleBadge />
         </View>
       )}
     </CompanyPage>

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PageScrollView } from '../../../components/screen/PageScrollView';
 import { Screen } from '../../../components/screen/Screen';
-import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { MenuRow } from '../../../components/ui/MenuRow';
 import { Section } from '../../../components/ui/Section';
+import { SampleBadge } from '../../../components/ui/SampleBadge';
 import { Text } from '../../../components/ui/Text';
 import { formatDate, toCalendarDate } from '../../../domain/calendarDate';
 import { getProjectName, type ProjectReference } from '../../../domain/project';
@@ -72,7 +72,7 @@ export function CalculationDetailView({
                 Saved{' '}
                 {formatDate(toCalendarDate(new Date(calculation.createdAt)))}
               </Text>
-              {calculation.isSample && <Badge label="Sample" tone="neutral" />}
+              {calculation.isSample && <SampleBadge />}
             </View>
           </View>
           <ButtonRow>

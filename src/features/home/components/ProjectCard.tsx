@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
+import { SAMPLE_LABEL, SampleBadge } from '../../../components/ui/SampleBadge';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useToday } from '../../../contexts/TodayContext';
@@ -37,7 +37,7 @@ export function ProjectCard({
   return (
     <Card style={styles.card}>
       <Touchable
-        label={[name, site, progress, project.isSample && 'Sample']
+        label={[name, site, progress, project.isSample && SAMPLE_LABEL]
           .filter(Boolean)
           .join(', ')}
         onPress={() => onOpen(project.id)}
@@ -55,7 +55,7 @@ export function ProjectCard({
           <Text variant="caption" color="muted" style={styles.progress}>
             {progress}
           </Text>
-          {project.isSample && <Badge label="Sample" tone="neutral" />}
+          {project.isSample && <SampleBadge />}
         </View>
       </Touchable>
     </Card>

@@ -13,6 +13,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { MenuRow } from '../../../components/ui/MenuRow';
 import { Notice } from '../../../components/ui/Notice';
 import { Section } from '../../../components/ui/Section';
+import { SampleBadge } from '../../../components/ui/SampleBadge';
 import { Text } from '../../../components/ui/Text';
 import { useToday } from '../../../contexts/TodayContext';
 import { findEmailAddress, findPhoneNumber } from '../../../domain/contact';
@@ -51,7 +52,7 @@ function InquiryHeader({ inquiry }: { inquiry: Inquiry }): ReactElement {
       </Text>
       <View style={styles.status}>
         <Badge {...INQUIRY_STATUS_BADGES[inquiry.status]} />
-        {inquiry.isSample && <Badge label="Sample" tone="neutral" />}
+        {inquiry.isSample && <SampleBadge />}
         <Text variant="meta" color="muted">
           {formatReceivedDate(inquiry, today)}
         </Text>

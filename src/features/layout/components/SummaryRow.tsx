@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
+import { SampleBadge } from '../../../components/ui/SampleBadge';
 import { Text } from '../../../components/ui/Text';
 import { describeArea } from '../../../domain/areaText';
 import type { LayoutDraft, PlannedDraft } from '../../../domain/layout';
@@ -28,7 +28,7 @@ export function SummaryRow({
           <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
             {getDraftTitle(draft) || describeArea(area)}
           </Text>
-          {stored?.area.isSample && <Badge label="Sample" tone="neutral" />}
+          {stored?.area.isSample && <SampleBadge />}
         </View>
         <Text variant="meta" color="muted">
           {`${formatTileSize(settings)} mm tile · ${settings.jointWidthMm} mm joint`}

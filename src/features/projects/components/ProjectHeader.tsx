@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ContactButtons } from '../../../components/records/ContactButtons';
-import { Badge } from '../../../components/ui/Badge';
+import { SampleBadge } from '../../../components/ui/SampleBadge';
 import { Text } from '../../../components/ui/Text';
 import { useToday } from '../../../contexts/TodayContext';
 import { getProjectName, getProjectSubtitle } from '../../../domain/project';
@@ -30,7 +30,7 @@ export function ProjectHeader({
     <View style={styles.header}>
       <View style={styles.titleRow}>
         <View style={styles.texts}>
-          {project.isSample && <Badge label="Sample" tone="neutral" />}
+          {project.isSample && <SampleBadge />}
           <Text
             role="heading"
             variant="title"

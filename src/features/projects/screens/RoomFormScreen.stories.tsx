@@ -4,6 +4,7 @@ import { buildCutout } from '../../../../test/records';
 import {
   EMPTY_ROOM_FORM_VALUES,
   parseRoomForm,
+  type RoomFormValues,
 } from '../../../domain/forms/roomForm';
 import { RoomFormView } from './RoomFormScreen.view';
 
@@ -14,7 +15,7 @@ export default {
 
 type Story = StoryObj<typeof RoomFormView>;
 
-const values = {
+const values: RoomFormValues = {
   ...EMPTY_ROOM_FORM_VALUES,
   name: 'Bathroom',
   length: '2.4',

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Badge } from '../../../components/ui/Badge';
 import { CheckRow } from '../../../components/ui/CheckRow';
 import { Section } from '../../../components/ui/Section';
 import { formatEstimateArea } from '../../../domain/estimateText';
@@ -10,6 +9,7 @@ import {
   listBilledEstimates,
   type QuoteProject,
 } from '../../../domain/quoteEstimates';
+import { SampleBadge } from '../../../components/ui/SampleBadge';
 import type {
   Calculation,
   CurrencyCode,
@@ -59,9 +59,7 @@ export function EstimatesSection({
             .join(' · ')}
           value={billedEstimates.includes(estimate)}
           onChange={isBilled => onToggle(estimate, isBilled)}
-          trailing={
-            estimate.isSample && <Badge label="Sample" tone="neutral" />
-          }
+          trailing={estimate.isSample && <SampleBadge />}
         />
       ))}
     </Section>

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { QUOTE_STATUS_TONES } from '../../../components/records/tones';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
+import { SampleBadge } from '../../../components/ui/SampleBadge';
 import { Text } from '../../../components/ui/Text';
 import type {
   DocumentItem,
@@ -39,7 +40,7 @@ function DocumentHeading({
           {document.clientName}
         </Text>
         <View style={styles.badges}>
-          {quote.isSample && <Badge label="Sample" tone="neutral" />}
+          {quote.isSample && <SampleBadge />}
           <Badge
             label={QUOTE_STATUS_LABELS[quote.status]}
             tone={QUOTE_STATUS_TONES[quote.status]}

@@ -8,6 +8,7 @@ import { formatDate, toCalendarDate } from '../../../../domain/calendarDate';
 import { formatCount } from '../../../../domain/numberFormat';
 import type { Calculation, WithProjectName } from '../../../../domain/types';
 import { usePagedQuery } from '../../../../hooks/usePagedQuery';
+import { SAMPLE_LABEL } from '../../../../components/ui/SampleBadge';
 import { mapQuery } from '../../../../hooks/useQuery';
 
 type NamedCalculation = WithProjectName<Calculation>;
@@ -45,7 +46,7 @@ function toOption(calculation: NamedCalculation): Option<string> {
       calculation.projectName,
       formatCount(calculation.results.boxCount, 'box', 'boxes'),
       formatDate(toCalendarDate(new Date(calculation.createdAt))),
-      calculation.isSample && 'Sample',
+      calculation.isSample && SAMPLE_LABEL,
     ]
       .filter(Boolean)
       .join(' · '),

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Badge } from '../../../../components/ui/Badge';
 import { Button } from '../../../../components/ui/Button';
+import {
+  SAMPLE_LABEL,
+  SampleBadge,
+} from '../../../../components/ui/SampleBadge';
 import { Text } from '../../../../components/ui/Text';
 import { Touchable } from '../../../../components/ui/Touchable';
 import {
@@ -57,7 +60,7 @@ export function MaterialRow({
   return (
     <View style={styles.row}>
       <Touchable
-        label={[name, subtitle, cost, isSample && 'Sample']
+        label={[name, subtitle, cost, isSample && SAMPLE_LABEL]
           .filter(Boolean)
           .join(', ')}
         onPress={() => onOpen(id)}
@@ -78,7 +81,7 @@ export function MaterialRow({
                 {cost}
               </Text>
             )}
-            {isSample && <Badge label="Sample" tone="neutral" />}
+            {isSample && <SampleBadge />}
           </View>
         </View>
         <SupplyBar material={material} />

@@ -19,6 +19,7 @@ import {
   type OrderStatus,
 } from '../../../../domain/types';
 import type { ToneName } from '../../../../theme/colors';
+import { SampleBadge } from '../../../../components/ui/SampleBadge';
 import { radius, spacing } from '../../../../theme/tokens';
 
 export const ORDER_STATUS_OPTIONS = toOptions(
@@ -76,7 +77,7 @@ export function OrderRow({
           >
             <View style={styles.badges}>
               <Badge {...badge} />
-              {order.isSample && <Badge label="Sample" tone="neutral" />}
+              {order.isSample && <SampleBadge />}
             </View>
             <Icon name="chevron-down" size={18} />
           </Touchable>
