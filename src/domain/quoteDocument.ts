@@ -1,4 +1,5 @@
 // The screen and the shared text both print these rows, so their figures cannot differ.
+import { selectPrintedProfile } from './businessProfile';
 import { formatDate } from './calendarDate';
 import { isLumpSum, type QuoteLineFields } from './forms/quoteLineForm';
 import { formatQuantity } from './materialUnit';
@@ -131,7 +132,7 @@ export function createQuoteDocument({
   project,
   profile,
 }: QuoteRecords): QuoteDocument {
-  const business = profile?.isSample && !quote.isSample ? null : profile;
+  const business = selectPrintedProfile(profile, quote.isSample);
   const totals = calculateQuoteTotals(quote);
   const hasAreaItem = totals.baseMinor > 0 || quote.lines.length === 0;
   return {
