@@ -1,25 +1,15 @@
 import type { ReactElement } from 'react';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { NumberField } from '../../../components/form/NumberField';
-import { ChipGroup } from '../../../components/ui/ChipGroup';
+import { TileSizeFields } from '../../../components/form/TileSizeFields';
 import { toOptions } from '../../../components/ui/option';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { SURFACE_LABELS, WIDTH_LABELS } from '../../../domain/areaText';
 import type { LayoutFormValues } from '../../../domain/forms/layoutForm';
-import { COMMON_TILE_SIZES, formatTileSize } from '../../../domain/tileSizes';
 import { SURFACES } from '../../../domain/types';
 import type { Form } from '../../../hooks/useForm';
 
 const SURFACE_OPTIONS = toOptions(SURFACES, SURFACE_LABELS);
-
-const TILE_OPTIONS = COMMON_TILE_SIZES.map(tile => ({
-  value: formatTileSize(tile),
-  label: formatTileSize(tile),
-  fields: {
-    tileLengthMm: String(tile.tileLengthMm),
-    tileWidthMm: String(tile.tileWidthMm),
-  },
-}));
 
 interface FieldsProps {
   form: Form<LayoutFormValues>;
@@ -63,37 +53,17 @@ export function SurfaceFields({
 }
 
 export function TileFields({ form }: FieldsProps): ReactElement {
-  const { tileLengthMm, tileWidthMm } = form.values;
-  const selected = TILE_OPTIONS.find(
-    ({ fields }) =>
-      fields.tileLengthMm === tileLengthMm &&
-      fields.tileWidthMm === tileWidthMm,
-  );
   return (
-    <>
-      <ChipGroup
-        label="Common tile sizes"
-        options={TILE_OPTIONS}
-        value={selected?.value ?? null}
-        onChange={value =>
-          form.setValues(
-            TILE_OPTIONS.find(option => option.value === value)?.fields ?? {},
-          )
-        }
-      />
-      <FieldRow>
-        <NumberField
-          label="Tile length"
-          unit="mm"
-          {...form.getFieldProps('tileLengthMm')}
-        />
-        <NumberField
-          label="Tile width"
-          unit="mm"
-          {...form.getFieldProps('tileWidthMm')}
-        />
-      </FieldRow>
-    </>
+    <TileSizeFields
+      lengthField={form.getFieldProps('tileLengthMm')}
+      widthField={form.getFieldProps('tileWidthMm')}
+      onSelectSize={size =>
+        form.setValues({
+          tileLengthMm: String(size.tileLengthMm),
+          tileWidthMm: String(size.tileWidthMm),
+        })
+      }
+    />
   );
 }
 
