@@ -1,4 +1,5 @@
 import {
+  Fragment,
   useCallback,
   useEffect,
   useState,
@@ -7,7 +8,7 @@ import {
 } from 'react';
 import { useDependencies } from '../../contexts/DependenciesContext';
 import { RepositoryContext } from '../../contexts/RepositoryContext';
-import { SettingsProvider } from '../../contexts/SettingsContext';
+import { SettingsProvider, useSettings } from '../../contexts/SettingsContext';
 import type { DatabaseOpenError, DatabaseOpenFailure } from '../../data/errors';
 import { openStorage, type OpenedStorage } from '../../data/startup';
 import { StartupView } from './screens/StartupScreen.view';
@@ -15,6 +16,12 @@ import { StartupView } from './screens/StartupScreen.view';
 type StorageState =
   | { status: 'opening' | DatabaseOpenFailure }
   | { status: 'open'; storage: OpenedStorage };
+
+/** Remounts its children when all data is deleted, so that no toast or sheet outlives the records. */
+function ResetBoundary({ children }: PropsWithChildren): ReactElement {
+  const { firstLaunchDone } = useSettings().settings;
+  return <Fragment key={String(firstLaunchDone)}>{children}</Fragment>;
+}
 
 /** Opens the database and settings, and shows why when that fails. */
 export function StorageProvider({ children }: PropsWithChildren): ReactElement {
@@ -53,7 +60,7 @@ export function StorageProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <RepositoryContext value={storage.repository}>
       <SettingsProvider initialSettings={storage.settings}>
-        {children}
+        <ResetBoundary>{children}</ResetBoundary>
       </SettingsProvider>
     </RepositoryContext>
   );

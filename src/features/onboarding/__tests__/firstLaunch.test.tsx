@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp } from '../../../../test/renderApp';
+import { createPhone, launchApp } from '../../../../test/renderApp';
 import { createTestDependencies } from '../../../../test/testDependencies';
 import { pressButton, selectOption } from '../../../../test/userActions';
 import { openRepository } from '../../../data/repository';
@@ -54,6 +54,16 @@ test('samples use the chosen currency', async () => {
   expect(await repository.services.list()).toContainEqual(
     expect.objectContaining({ currencyCode: 'GBP', isSample: true }),
   );
+});
+
+test('the prompt that follows a failed settings read keeps the stored tax', async () => {
+  const phone = await createPhone({ defaultTaxPct: 20 });
+  phone.keyValueStore.failNextRead();
+  await launchApp(phone);
+  await pressButton('Start empty');
+  expect(
+    JSON.parse(await phone.keyValueStore.getItem('settings')),
+  ).toMatchObject({ defaultTaxPct: 20 });
 });
 
 describe.each(['connection', 'keyValueStore'])(

@@ -21,4 +21,8 @@ export const LongText: Story = { args: { currencyCode: 'BAM' } };
 
 export const Saving: Story = { args: { saveStatus: 'saving' } };
 
+export const LoadingSamples: Story = {
+  args: { saveStatus: 'saving', isLoadingSamples: true },
+};
+
 export const SaveFailed: Story = { args: { saveStatus: 'failed' } };

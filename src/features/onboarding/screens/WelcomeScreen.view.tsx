@@ -15,6 +15,7 @@ import { useStyles } from './WelcomeScreen.styles';
 interface WelcomeViewProps {
   currencyCode: CurrencyCode;
   saveStatus: SaveStatus;
+  isLoadingSamples?: boolean;
   onCurrencyChange: (currencyCode: CurrencyCode) => void;
   onStartEmpty: () => void;
   onLoadSamples: () => void;
@@ -33,6 +34,7 @@ function getTileOpacity(rowIndex: number, columnIndex: number): number {
 export function WelcomeView({
   currencyCode,
   saveStatus,
+  isLoadingSamples,
   onCurrencyChange,
   onStartEmpty,
   onLoadSamples,
@@ -66,13 +68,13 @@ export function WelcomeView({
       <View style={styles.actions}>
         <SaveBar
           label="Start empty"
-          status={saveStatus}
+          status={isLoadingSamples ? 'idle' : saveStatus}
           onSave={onStartEmpty}
         />
         <Button
           label="Load sample records"
           variant="secondary"
-          isDisabled={saveStatus === 'saving'}
+          isBusy={isLoadingSamples}
           onPress={onLoadSamples}
         />
       </View>

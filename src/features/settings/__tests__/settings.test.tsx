@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildProject, buildQuote, buildTask } from '../../../../test/records';
-import { createPhone, launchApp } from '../../../../test/renderApp';
+import { createPhone, launchApp, openScreen } from '../../../../test/renderApp';
 import { TODAY } from '../../../../test/testDependencies';
 import {
   fillFields,
+  pressBackButton,
   pressButton,
   selectOption,
   selectTab,
@@ -53,6 +54,35 @@ describe('the settings form', () => {
     await pressButton('Save');
     expect(screen.getByText('Could not save, try again')).toBeOnTheScreen();
     expect(screen.getByLabelText('Default tax')).toHaveDisplayValue('20');
+  });
+});
+
+describe('after a failed settings read at launch', () => {
+  async function createPhoneWithSettings() {
+    const phone = await createPhone({ currencyCode: 'GBP', defaultTaxPct: 20 });
+    await phone.repository.projects.save(buildProject());
+    return phone;
+  }
+
+  test('saving one field keeps the other stored values', async () => {
+    const phone = await createPhoneWithSettings();
+    phone.keyValueStore.failNextRead();
+    await openScreen(phone, 'Settings');
+    await fillFields({ 'Default waste': '15' });
+    await pressButton('Save');
+    expect(await readStoredSettings(phone)).toMatchObject({
+      currencyCode: 'GBP',
+      defaultTaxPct: 20,
+    });
+  });
+
+  test('the form warns while the settings remain unreadable', async () => {
+    const phone = await createPhoneWithSettings();
+    await phone.keyValueStore.setItem('settings', '{"currencyCo');
+    await openScreen(phone, 'Settings');
+    expect(
+      screen.getByText(/^Your saved settings could not be read/),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -157,6 +187,37 @@ describe('deleting all data', () => {
     await pressButton('Delete everything');
     expect(await phone.repository.hasRecords()).toBe(false);
     expect(await readStoredSettings(phone)).toBeNull();
+  });
+
+  async function startPendingDeletion() {
+    const phone = await openFinalConfirmation();
+    jest
+      .spyOn(phone.connection, 'execute')
+      .mockReturnValue(new Promise(() => {}));
+    await pressButton('Delete everything');
+    return phone;
+  }
+
+  test('shows its progress', async () => {
+    await startPendingDeletion();
+    expect(screen.getByText('Deleting your data')).toBeOnTheScreen();
+  });
+
+  test('cannot be left with the back button while in progress', async () => {
+    await pressBackButton(await startPendingDeletion());
+    expect(screen.getByText('Deleting your data')).toBeOnTheScreen();
+  });
+
+  test('leaves no toast above the first-launch prompt', async () => {
+    await openSettings(repository =>
+      repository.loadSamples({ today: TODAY, currencyCode: 'EUR' }),
+    );
+    await pressButton('Remove sample records');
+    await pressButton('Remove');
+    await pressButton('Delete all data');
+    await pressButton('Continue');
+    await pressButton('Delete everything');
+    expect(screen.queryByText('Sample records removed')).toBeNull();
   });
 
   test('restarts the quote numbers', async () => {

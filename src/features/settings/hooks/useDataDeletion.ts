@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useDialogs } from '../../../contexts/DialogContext';
 import { useRepository } from '../../../contexts/RepositoryContext';
 import { useSettings } from '../../../contexts/SettingsContext';
@@ -34,12 +36,24 @@ const SETTINGS_FAILURE = {
   confirmLabel: 'Retry',
 };
 
+interface DataDeletion {
+  isDeleting: boolean;
+  deleteAllData: () => Promise<void>;
+}
+
 /** Confirms twice, then deletes the records and resets the settings, which shows the first-launch prompt. */
-export function useDataDeletion(): () => Promise<void> {
+export function useDataDeletion(): DataDeletion {
   const repository = useRepository();
   const { resetSettings } = useSettings();
   const { confirm } = useDialogs();
   const runLocked = useLock();
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  function deleteRecords(): Promise<void> {
+    setIsDeleting(true);
+    AccessibilityInfo.announceForAccessibility('Deleting your data');
+    return repository.deleteAll().finally(() => setIsDeleting(false));
+  }
 
   /** Resolves false when `step` failed and the user declined to retry it. */
   async function runWithRetry(
@@ -54,17 +68,16 @@ export function useDataDeletion(): () => Promise<void> {
     }
   }
 
-  return () =>
+  const deleteAllData = (): Promise<void> =>
     runLocked(async () => {
       const isConfirmed =
         (await confirm(FIRST_CONFIRMATION)) &&
         (await confirm(FINAL_CONFIRMATION));
       // Records go first: the first-launch prompt must never appear above surviving records.
-      if (
-        isConfirmed &&
-        (await runWithRetry(repository.deleteAll, RECORDS_FAILURE))
-      ) {
+      if (isConfirmed && (await runWithRetry(deleteRecords, RECORDS_FAILURE))) {
         await runWithRetry(resetSettings, SETTINGS_FAILURE);
       }
     });
+
+  return { isDeleting, deleteAllData };
 }

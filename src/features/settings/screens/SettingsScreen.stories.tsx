@@ -53,6 +53,10 @@ export const Saving: Story = { args: { saveStatus: 'saving' } };
 
 export const SaveFailed: Story = { args: { saveStatus: 'failed' } };
 
+export const Unreadable: Story = { args: { isUnreadable: true } };
+
+export const Deleting: Story = { args: { isDeleting: true } };
+
 export const SampleRemoval: Story = {
   render: args => (
     <>

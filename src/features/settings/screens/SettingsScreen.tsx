@@ -1,13 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { RecordBoundary } from '../../../components/screen/RecordBoundary';
+import { useDependencies } from '../../../contexts/DependenciesContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useToast } from '../../../contexts/ToastContext';
+import { readSettings, type SettingsResult } from '../../../data/settingsStore';
 import {
   parseSettingsForm,
   toSettingsFormValues,
 } from '../../../domain/forms/settingsForm';
 import type { SampleCounts } from '../../../domain/types';
 import { useFormScreen } from '../../../hooks/useFormScreen';
-import { useQuery, type Read } from '../../../hooks/useQuery';
+import { useInitialQuery, useQuery, type Read } from '../../../hooks/useQuery';
 import type { StackScreenProps } from '../../../navigation/types';
 import { useDataDeletion } from '../hooks/useDataDeletion';
 import { useSampleRemoval } from '../hooks/useSampleRemoval';
@@ -16,10 +20,10 @@ import { SettingsView } from './SettingsScreen.view';
 const readSampleCounts: Read<SampleCounts> = repository =>
   repository.countSamples();
 
-export function SettingsScreen({
-  navigation,
-}: StackScreenProps<'Settings'>): ReactElement {
-  const { settings, updateSettings } = useSettings();
+function SettingsForm({ settings, status }: SettingsResult): ReactElement {
+  const navigation = useNavigation();
+  const { updateSettings } = useSettings();
+  const { isDeleting, deleteAllData } = useDataDeletion();
   const showToast = useToast();
   const formProps = useFormScreen({
     initialValues: toSettingsFormValues(settings),
@@ -33,9 +37,25 @@ export function SettingsScreen({
   return (
     <SettingsView
       {...formProps}
+      isUnreadable={status === 'unreadable'}
+      isDeleting={isDeleting}
       sampleQuery={useQuery(readSampleCounts)}
       onRemoveSamples={useSampleRemoval()}
-      onDeleteAll={useDataDeletion()}
+      onDeleteAll={deleteAllData}
     />
+  );
+}
+
+export function SettingsScreen({
+  navigation,
+}: StackScreenProps<'Settings'>): ReactElement {
+  const { keyValueStore } = useDependencies();
+  const { settings } = useSettings();
+  // If the read at launch failed, `settings` holds defaults, which Save must not store unannounced.
+  const query = useInitialQuery(() => readSettings(keyValueStore, settings));
+  return (
+    <RecordBoundary title="Settings" onBack={navigation.goBack} query={query}>
+      {result => <SettingsForm {...result} />}
+    </RecordBoundary>
   );
 }

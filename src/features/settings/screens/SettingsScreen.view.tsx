@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Portal } from 'react-native-paper';
 import { CurrencyField } from '../../../components/form/CurrencyField';
 import { FieldRow } from '../../../components/form/FieldRow';
 import { FormScreen } from '../../../components/form/FormScreen';
@@ -12,9 +13,13 @@ import type { SettingsFormValues } from '../../../domain/forms/settingsForm';
 import type { SampleCounts } from '../../../domain/types';
 import type { FormViewProps } from '../../../hooks/useFormScreen';
 import type { QueryState } from '../../../hooks/useQuery';
+import { DeletionProgress } from '../components/DeletionProgress';
 import { SampleRemovalRow } from '../components/SampleRemovalRow';
 
 interface SettingsViewProps extends FormViewProps<SettingsFormValues> {
+  /** The stored settings could not be read, so the form may show defaults. */
+  isUnreadable?: boolean;
+  isDeleting?: boolean;
   sampleQuery: QueryState<SampleCounts>;
   onRemoveSamples: (counts: SampleCounts) => void;
   onDeleteAll: () => void;
@@ -22,6 +27,8 @@ interface SettingsViewProps extends FormViewProps<SettingsFormValues> {
 
 export function SettingsView({
   form,
+  isUnreadable,
+  isDeleting,
   sampleQuery,
   onRemoveSamples,
   onDeleteAll,
@@ -29,6 +36,15 @@ export function SettingsView({
 }: SettingsViewProps): ReactElement {
   return (
     <FormScreen {...screen} title="Settings">
+      {isUnreadable && (
+        <Section>
+          <Notice
+            tone="warning"
+            icon="alert-circle-outline"
+            message="Your saved settings could not be read. Check the values below, because Save replaces the saved ones."
+          />
+        </Section>
+      )}
       <Section title="Currency and units">
         <CurrencyField
           hint="Applies to new records only. Nothing is converted."
@@ -69,6 +85,11 @@ export function SettingsView({
           onPress={onDeleteAll}
         />
       </Section>
+      {isDeleting && (
+        <Portal>
+          <DeletionProgress />
+        </Portal>
+      )}
     </FormScreen>
   );
 }
