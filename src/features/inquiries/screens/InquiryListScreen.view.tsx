@@ -3,10 +3,8 @@ import { FilterBar } from '../../../components/screen/FilterBar';
 import { RecordList } from '../../../components/screen/RecordList';
 import { Screen } from '../../../components/screen/Screen';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
-import { ListRow } from '../../../components/ui/ListRow';
 import type { Option } from '../../../components/ui/option';
 import { SearchField } from '../../../components/ui/SearchField';
-import { useToday } from '../../../contexts/TodayContext';
 import { formatNumber } from '../../../domain/numberFormat';
 import {
   INQUIRY_STATUSES,
@@ -14,11 +12,8 @@ import {
   type InquiryStatus,
 } from '../../../domain/types';
 import type { QueryState } from '../../../hooks/useQuery';
-import {
-  formatReceivedDate,
-  getInquiryPreview,
-  INQUIRY_STATUS_BADGES,
-} from '../inquiryText';
+import { InquiryRow } from '../components/InquiryRow';
+import { INQUIRY_STATUS_BADGES } from '../inquiryText';
 
 export type StatusFilter = InquiryStatus | 'all';
 export type StatusCounts = Record<InquiryStatus, number>;
@@ -69,7 +64,6 @@ export function InquiryListView({
   onCreate,
   onBack,
 }: InquiryListViewProps): ReactElement {
-  const today = useToday();
   const hasNoInquiries = counts !== null && counts.new + counts.handled === 0;
   const isFiltered = search !== '' || statusFilter !== 'all';
 
@@ -100,13 +94,7 @@ export function InquiryListView({
         onEndReached={onEndReached}
         onClearFilter={isFiltered ? clearFilter : undefined}
         renderRow={inquiry => (
-          <ListRow
-            title={inquiry.name}
-            subtitle={`${formatReceivedDate(inquiry, today)} · ${getInquiryPreview(inquiry)}`}
-            badge={INQUIRY_STATUS_BADGES[inquiry.status]}
-            isSample={inquiry.isSample}
-            onPress={() => onOpen(inquiry.id)}
-          />
+          <InquiryRow inquiry={inquiry} onPress={() => onOpen(inquiry.id)} />
         )}
         emptyState={{
           title: 'No inquiries yet',
