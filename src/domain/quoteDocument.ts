@@ -9,6 +9,7 @@ import {
   calculateQuoteTotals,
   type QuoteTotals,
 } from './quoteTotals';
+import { isolateText } from './textDirection';
 import type { BusinessProfile, CurrencyCode, Project, Quote } from './types';
 
 export interface DocumentRow {
@@ -54,7 +55,7 @@ export function formatLineQuantity({
 }: QuoteLineFields): string {
   return unit === 'm²'
     ? `${formatNumber(quantity, 2)} m²`
-    : formatQuantity(quantity, unit);
+    : formatQuantity(quantity, isolateText(unit));
 }
 
 export function createLineItem(
@@ -115,7 +116,10 @@ export function createDocumentSummary(
       ]),
       ...createRows(taxPct, [
         ['Subtotal', totals.subtotalMinor],
-        [`${quote.taxLabel} ${formatNumber(taxPct)}%`, totals.taxMinor],
+        [
+          `${isolateText(quote.taxLabel)} ${formatNumber(taxPct)}%`,
+          totals.taxMinor,
+        ],
       ]),
     ],
     total: formatMoney(totals.totalMinor, quote.currencyCode),

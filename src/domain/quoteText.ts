@@ -1,18 +1,17 @@
 import type { DocumentItem, DocumentRow, QuoteDocument } from './quoteDocument';
+import { isolateText } from './textDirection';
 
 function formatRow({ label, value }: DocumentRow): string {
   return `${label}: ${value}`;
 }
 
 function formatItem(item: DocumentItem): string[] {
+  const heading = `• ${isolateText(item.label)}`;
   if (item.calculation === '') {
-    return [`• ${formatRow(item)}`];
+    return [`${heading}: ${item.value}`];
   }
   const details = [`${item.calculation} = ${item.value}`, item.note];
-  return [
-    `• ${item.label}`,
-    ...details.filter(Boolean).map(detail => `   ${detail}`),
-  ];
+  return [heading, ...details.filter(Boolean).map(detail => `   ${detail}`)];
 }
 
 /** Short lines with no padded columns, because messaging apps use a proportional font. */
