@@ -4,9 +4,10 @@ import {
   FRACTION_DIGITS,
   toScaledBigInt,
 } from '../scaledInteger';
+import type { OriginMode } from '../types';
 import type { AreaLayout } from './areaLayout';
+import { formatCutMm } from './cutText';
 import { toUnits } from './geometry';
-import { formatCutMm } from './layoutText';
 import type { LayoutInput, LayoutPlan } from './types';
 
 const MAX_HALF_OFFSET_TILE_MM = 380;
@@ -25,13 +26,21 @@ export interface EstimateBoxes {
   tileWidthMm: number;
 }
 
-function checkSmallCut({ worstCut }: LayoutPlan): LayoutAdvice | null {
+function checkSmallCut(
+  { worstCut }: LayoutPlan,
+  originMode: OriginMode,
+): LayoutAdvice | null {
   if (!worstCut || 2 * worstCut.sizeMm >= worstCut.tileSideMm) {
     return null;
   }
+  // After a search for the best cuts, shifting the grid is unlikely to help.
+  const remedy =
+    originMode === 'balanced_cuts'
+      ? 'Try another pattern or row direction'
+      : 'Shift the grid';
   return {
     kind: 'small_cut',
-    message: `A ${formatCutMm(worstCut.sizeMm)} mm cut is under half a tile. Shift the grid, or keep it where it won't be seen.`,
+    message: `A ${formatCutMm(worstCut.sizeMm)} mm cut is under half of the tile's ${formatNumber(worstCut.tileSideMm)} mm side. ${remedy}, or keep the cut where it won't be seen.`,
   };
 }
 
@@ -62,9 +71,10 @@ function checkDeduction(deductionMm2: number): LayoutAdvice | null {
 export function listLayoutAdvice(
   { input, plan }: AreaLayout,
   deductionMm2: number,
+  originMode: OriginMode,
 ): LayoutAdvice[] {
   return [
-    checkSmallCut(plan),
+    checkSmallCut(plan, originMode),
     checkOffset(input),
     checkDeduction(deductionMm2),
   ].filter(advice => advice !== null);

@@ -14,6 +14,12 @@ export {
 } from './areaLayout';
 export { listChalkLines, type ChalkLine } from './chalkLines';
 export {
+  describeNotches,
+  describeSharedTile,
+  formatCutMm,
+  formatCutSize,
+} from './cutText';
+export {
   createLayoutDrawing,
   type CutLabel,
   type LayoutDrawing,
@@ -23,13 +29,10 @@ export { PHASE_COUNTS } from './grid';
 export { listJoints, type Joints, type SegmentMm } from './joints';
 export {
   describeChalkLine,
+  describeChalkUse,
   describeCounts,
   describeDrawing,
-  describeNotches,
-  describeSharedTile,
   formatChalkDistance,
-  formatCutMm,
-  formatCutSize,
   formatLayoutText,
 } from './layoutText';
 export {

@@ -1,21 +1,21 @@
 import { SURFACE_LABELS } from '../areaText';
-import { formatCount, formatDimensions, formatNumber } from '../numberFormat';
-import type { LayoutPattern, Surface } from '../types';
+import { CUTOUT_KIND_LABELS } from '../cutout';
+import {
+  formatCount,
+  formatDimensions,
+  formatMetres,
+  formatNumber,
+} from '../numberFormat';
+import type { Area, Cutout, LayoutPattern, Surface } from '../types';
 import type { AreaLayout } from './areaLayout';
 import { listChalkLines, type ChalkLine } from './chalkLines';
 import {
-  toMillimetres,
-  toRectangle,
-  transposeRectangle,
-  type Rectangle,
-} from './geometry';
-import type {
-  CutListEntry,
-  LayoutInput,
-  LayoutPlan,
-  RectangleMm,
-  SharedTile,
-} from './types';
+  describeNotches,
+  describeSharedTile,
+  formatCutMm,
+  formatCutSize,
+} from './cutText';
+import type { LayoutInput, LayoutPlan } from './types';
 
 const PATTERN_NAMES: Record<LayoutPattern, string> = {
   straight: 'Straight',
@@ -23,92 +23,17 @@ const PATTERN_NAMES: Record<LayoutPattern, string> = {
   third_offset: 'Third offset',
 };
 
-const SHARED_TILE_METHODS: Record<SharedTile['kind'], string> = {
-  length: 'one from each end',
-  width: 'one from each side',
-  split: 'split around a cutout',
-};
-
-/** Rounds down, so that the piece fits. A cut under 1 mm keeps its decimal and never reads 0. */
-export function formatCutMm(sizeMm: number): string {
-  return formatNumber(sizeMm < 1 ? sizeMm : Math.floor(sizeMm));
-}
-
-/** "491 × 300 mm". An uncut side keeps the tile's exact size. */
-export function formatCutSize(entry: CutListEntry, input: LayoutInput): string {
-  const formatSide = (sizeMm: number, tileSideMm: number): string =>
-    sizeMm === tileSideMm ? formatNumber(sizeMm) : formatCutMm(sizeMm);
-  return `${formatSide(entry.lengthMm, input.tileLengthMm)} × ${formatSide(entry.widthMm, input.tileWidthMm)} mm`;
-}
-
-/** Rounds both sides of an opening outwards, so that it clears the obstacle. */
-function formatOpening(
-  start: number,
-  end: number,
-  isMeasuredFromEnd: boolean,
-): string {
-  return formatNumber(
-    isMeasuredFromEnd
-      ? Math.ceil(toMillimetres(end - start))
-      : Math.ceil(toMillimetres(end)) - Math.floor(toMillimetres(start)),
-  );
-}
-
-function describeNotch(
-  notch: Rectangle,
-  piece: Rectangle,
-  surface: Surface,
-): string {
-  // A floor is drawn with y = 0 at the top, and a wall with y = 0 at the bottom.
-  const [lowSide, highSide] =
-    surface === 'wall' ? ['bottom', 'top'] : ['top', 'bottom'];
-  const atLeft = notch.minX === 0;
-  const atRight = notch.maxX === piece.maxX;
-  const atLow = notch.minY === 0;
-  const atHigh = notch.maxY === piece.maxY;
-  const sides = [
-    atLow && lowSide,
-    atHigh && highSide,
-    atLeft && 'left',
-    atRight && 'right',
-  ].filter(Boolean);
-  const formatOffset = (units: number, side: string): string =>
-    `${formatCutMm(toMillimetres(units))} mm from the ${side}`;
-  const size = `${formatOpening(notch.minX, notch.maxX, atRight)} wide × ${formatOpening(notch.minY, notch.maxY, atHigh)} mm high`;
-  const location = `${sides.join(' ')} ${sides.length > 1 ? 'corner' : 'edge'}`;
-  return [
-    sides.length === 0 ? `Hole ${size}` : `Notch ${size} at the ${location}`,
-    !atLeft && !atRight && formatOffset(notch.minX, 'left'),
-    !atLow && !atHigh && formatOffset(notch.minY, lowSide),
-  ]
-    .filter(Boolean)
-    .join(', ');
-}
-
-/** One sentence for each notch or hole, with the piece turned as in the drawing. */
-export function describeNotches(
-  entry: CutListEntry,
-  input: LayoutInput,
-  surface: Surface,
-): string[] {
-  const toDrawn = (rectangle: RectangleMm): Rectangle =>
-    input.rowDirection === 'along_width'
-      ? transposeRectangle(toRectangle(rectangle))
-      : toRectangle(rectangle);
-  const piece = toDrawn({ ...entry, xMm: 0, yMm: 0 });
-  return entry.notches.map(notch =>
-    describeNotch(toDrawn(notch), piece, surface),
-  );
-}
-
-/** "A + C from one tile, one from each end (5 tiles)". */
-export function describeSharedTile({
-  letters,
-  kind,
-  tileCount,
-}: SharedTile): string {
-  return `${letters.join(' + ')} from one tile, ${SHARED_TILE_METHODS[kind]} (${formatCount(tileCount, 'tile')})`;
-}
+/** Where each axis is measured from, and which way it runs. */
+const AXIS_WORDS = {
+  floor: {
+    x: { reference: 'from the left wall', edge: 'left', side: 'right of' },
+    y: { reference: 'from the top wall', edge: 'top', side: 'below' },
+  },
+  wall: {
+    x: { reference: 'from the left corner', edge: 'left', side: 'right of' },
+    y: { reference: 'up from the floor', edge: 'bottom', side: 'above' },
+  },
+} as const;
 
 /** The distance to the nearest millimetre, without a unit. */
 export function formatChalkDistance(line: ChalkLine): string {
@@ -117,12 +42,31 @@ export function formatChalkDistance(line: ChalkLine): string {
 
 /** "494 mm from the left wall". */
 export function describeChalkLine(line: ChalkLine, surface: Surface): string {
-  const references =
-    surface === 'wall'
-      ? { x: 'from the left corner', y: 'up from the floor' }
-      : { x: 'from the left wall', y: 'from the top wall' };
   const row = line.rowNumber === null ? '' : `, for row ${line.rowNumber}`;
-  return `${formatChalkDistance(line)} mm ${references[line.axis]}${row}`;
+  return `${formatChalkDistance(line)} mm ${AXIS_WORDS[surface][line.axis].reference}${row}`;
+}
+
+/** Which side of a line its tile goes, and where an offset pattern's rows are counted from. */
+export function describeChalkUse(
+  lines: readonly ChalkLine[],
+  surface: Surface,
+): string {
+  const words = AXIS_WORDS[surface];
+  const edges = `Each line marks the ${words.x.edge} or ${words.y.edge} edge of a tile.`;
+  const rowLine = lines.find(line => line.rowNumber === null);
+  const hasRowNumbers = lines.some(line => line.rowNumber !== null);
+  return rowLine && hasRowNumbers
+    ? `${edges} Row 1 is just ${words[rowLine.axis].side} the ${formatChalkDistance(rowLine)} mm line.`
+    : edges;
+}
+
+function describeCutout(cutout: Cutout, surface: Surface): string {
+  const { x, y } = AXIS_WORDS[surface];
+  return [
+    `${CUTOUT_KIND_LABELS[cutout.kind]} ${formatDimensions(cutout.lengthMm, cutout.widthMm)}`,
+    `${formatNumber(cutout.xMm)} mm ${x.reference}`,
+    `${formatNumber(cutout.yMm)} mm ${y.reference}`,
+  ].join(', ');
 }
 
 function describeSetup(input: LayoutInput, surface: Surface): string[] {
@@ -169,11 +113,25 @@ function formatSection(heading: string, lines: readonly string[]): string[] {
   return lines.length === 0 ? [] : [[heading, ...lines].join('\n')];
 }
 
+/** The text travels without the drawing, so it has to say which wall of a floor is the top one. */
+function listChalkInstructions(input: LayoutInput, surface: Surface): string[] {
+  const lines = listChalkLines(input);
+  if (lines.length === 0) {
+    return [];
+  }
+  const orientation = `Face a ${formatMetres(input.surfaceLengthMm)} m side of the room. That is the top wall.`;
+  return [
+    ...(surface === 'floor' ? [orientation] : []),
+    ...lines.map(line => describeChalkLine(line, surface)),
+    describeChalkUse(lines, surface),
+  ];
+}
+
 /** The setting-out and the cut list as plain text for sharing. */
 export function formatLayoutText(
   title: string,
   { input, plan }: AreaLayout,
-  surface: Surface,
+  { surface, cutouts }: Pick<Area, 'surface' | 'cutouts'>,
 ): string {
   const totals = [
     `${formatNumber(plan.fullTileCount)} whole, ${formatNumber(plan.cutTileCount)} cut`,
@@ -184,13 +142,14 @@ export function formatLayoutText(
     `${entry.letter}: ${formatCutSize(entry, input)}, ${formatCount(entry.pieceCount, 'piece')}`,
     ...describeNotches(entry, input, surface).map(notch => `   ${notch}`),
   ]);
-  const chalkLines = listChalkLines(input).map(line =>
-    describeChalkLine(line, surface),
-  );
   return [
     ...formatSection(title, describeSetup(input, surface)),
+    ...formatSection(
+      'Cutouts',
+      cutouts.map(cutout => describeCutout(cutout, surface)),
+    ),
     ...formatSection('Tiles', totals),
-    ...formatSection('Chalk lines', chalkLines),
+    ...formatSection('Chalk lines', listChalkInstructions(input, surface)),
     ...formatSection('Cut list', cuts),
     ...formatSection('Offcuts', plan.sharedTiles.map(describeSharedTile)),
   ].join('\n\n');

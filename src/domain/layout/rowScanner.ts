@@ -100,7 +100,6 @@ function addCutRun(
   }
   const { minX, maxX } = footprint.box;
   const length = measureOverlap(minX, maxX, run.start, tileLength);
-
   const cutRun = { run, footprint, length };
   profile.cutRuns.push(cutRun);
   if (footprint.kind === 'rectangle') {
@@ -158,6 +157,10 @@ function memoize<Argument, Value>(
   };
 }
 
+/**
+ * A search asks for the same rows many times, so there are three caches: the
+ * runs for each x, and for each kind of row its footprints and its profile for each x.
+ */
 export function createRowScanner(grid: Grid): RowScanner {
   const getBandKey = (run: Run): number => run.bandKey;
   const wrapX = (x: number): number => floorModulo(x, grid.x.pitch);

@@ -111,6 +111,16 @@ function createTouchEvent(previousX, currentX, timeStamp) {
   };
 }
 
+function startDrag(distance) {
+  const { onResponderGrant, onResponderMove } = getDrawing().props;
+  act(() => void onResponderGrant(createTouchEvent(0, 0, 1)));
+  act(() => onResponderMove(createTouchEvent(0, distance, 2)));
+}
+
+function releaseDrag() {
+  act(() => getDrawing().props.onResponderRelease(createTouchEvent(0, 0, 3)));
+}
+
 describe('from Toolkit', () => {
   test('plans a typed room with balanced cuts', async () => {
     await planTypedRoom();
@@ -149,7 +159,7 @@ describe('from Toolkit', () => {
     });
   });
 
-  test('adds the area once when a failed layout write is retried', async () => {
+  test('adds no area when its layout cannot be written', async () => {
     const { repository, connection } = await planTypedRoom();
     await chooseNewAreaProject();
     const { execute } = connection;
@@ -159,9 +169,7 @@ describe('from Toolkit', () => {
         : execute(sql, parameters);
     await pressButton('Save');
     expect(screen.getByText('Could not save, try again')).toBeOnTheScreen();
-    connection.execute = execute;
-    await pressButton('Save');
-    expect(await repository.areas.listByProject(project.id)).toHaveLength(3);
+    expect(await repository.areas.listByProject(project.id)).toHaveLength(2);
   });
 
   test('asks before an unsaved room is discarded', async () => {
@@ -217,6 +225,14 @@ describe('from an area', () => {
     await fillFields({ Length: '5' });
     await pressButton('Save');
     expect(getDrawing()).toHaveAccessibleName(/5\.00 × 3\.00 m.*Third offset/);
+  });
+
+  test('shows the new length after the area form returns to the planner', async () => {
+    await openSavedLayout();
+    await pressButton('Edit area and cutouts');
+    await fillFields({ Length: '5' });
+    await pressButton(/layout/i);
+    expect(getDrawing()).toHaveAccessibleName(/5\.00 × 3\.00 m/);
   });
 
   test('shows the error when the area became too small for its gap', async () => {
@@ -277,11 +293,36 @@ describe('moving the grid', () => {
   test('the figures follow a drag before it ends', async () => {
     await openSavedLayout();
     await pressButton('Move grid');
-    act(
-      () => void getDrawing().props.onResponderGrant(createTouchEvent(0, 0, 1)),
-    );
-    act(() => getDrawing().props.onResponderMove(createTouchEvent(0, 20, 2)));
+    startDrag(20);
     expect(getFigure('Cut, 26')).toBeOnTheScreen();
+  });
+
+  test('the cut list waits for the end of a drag', async () => {
+    await openSavedLayout();
+    await pressButton('Move grid');
+    startDrag(20);
+    expect(getFigure('A, 382 × 300 mm, 9 pieces')).toBeOnTheScreen();
+  });
+
+  test('saves the grid where a drag left it', async () => {
+    const { repository } = await openSavedLayout();
+    await pressButton('Move grid');
+    startDrag(20);
+    releaseDrag();
+    await pressButton('Done');
+    await pressButton('Save');
+    expect(await repository.layouts.getByArea(kitchen.id)).toMatchObject({
+      originMode: 'manual',
+      originXMm: 190,
+    });
+  });
+
+  test('a touch without movement keeps the starting point', async () => {
+    await openSavedLayout();
+    await pressButton('Move grid');
+    startDrag(0);
+    releaseDrag();
+    expect(screen.getByRole('radio', { name: 'From corner' })).toBeChecked();
   });
 
   test('the drawing leaves touches to the page until asked', async () => {

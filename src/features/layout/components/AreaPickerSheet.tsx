@@ -7,7 +7,6 @@ import { Text } from '../../../components/ui/Text';
 import { describeArea } from '../../../domain/areaText';
 import { useQuery } from '../../../hooks/useQuery';
 import { spacing } from '../../../theme/tokens';
-
 import { readStoredAreas } from '../readPlannerData';
 
 interface AreaPickerSheetProps {

@@ -8,6 +8,7 @@ import {
 import { Text } from '../../../components/ui/Text';
 import {
   describeDrawing,
+  planLayout,
   type AreaLayout,
   type LayoutOrigin,
   type PlannedArea,
@@ -21,6 +22,7 @@ import { getMargins, LayoutSvg } from '../drawing/LayoutSvg';
 import { Legend } from '../drawing/Legend';
 import { getJointStride } from '../drawing/paths';
 import { useGridDrag } from '../hooks/useGridDrag';
+import { LayoutFigures } from './LayoutFigures';
 
 const GUTTER = spacing.s;
 
@@ -67,6 +69,7 @@ function SearchIndicator(): ReactElement {
   );
 }
 
+/** The drawing and its figures. Nothing else renders during a drag. */
 export function LayoutCanvas({
   area,
   layout,
@@ -76,15 +79,23 @@ export function LayoutCanvas({
   onDraggingChange,
 }: LayoutCanvasProps): ReactElement {
   const styles = useStyles();
-  const { input } = layout;
-  const { left, right } = getMargins(input);
+  const { left, right } = getMargins(layout.input);
   const availableWidth =
     useWindowDimensions().width - 2 * GUTTER - left - right;
   const frame = useMemo(
     () => createFrame(area, availableWidth),
     [area, availableWidth],
   );
-  const dragHandlers = useGridDrag({ frame, input, onMove, onDraggingChange });
+  const { handlers, draggedOrigin } = useGridDrag({
+    frame,
+    input: layout.input,
+    onMove,
+    onDraggingChange,
+  });
+  const input = draggedOrigin
+    ? { ...layout.input, ...draggedOrigin }
+    : layout.input;
+  const plan = draggedOrigin ? planLayout(input) : layout.plan;
   const isScrollable = Math.floor(frame.width) > availableWidth;
   const notes = listScaleNotes(
     area,
@@ -94,42 +105,50 @@ export function LayoutCanvas({
   );
 
   return (
-    <View style={styles.canvas}>
-      <ScrollView
-        horizontal
-        scrollEnabled={isScrollable && !isMoving}
-        tabIndex={isScrollable ? 0 : undefined}
-        contentContainerStyle={styles.scrollContent}
-      >
-        <View
-          accessible
-          role="img"
-          aria-label={describeDrawing(layout, area.surface)}
-          style={isSearching && styles.outdated}
-          {...(isMoving && !isSearching ? dragHandlers : {})}
+    <>
+      <View style={styles.canvas}>
+        <ScrollView
+          horizontal
+          scrollEnabled={isScrollable && !isMoving}
+          tabIndex={isScrollable ? 0 : undefined}
+          contentContainerStyle={styles.scrollContent}
         >
-          <View style={styles.untouchable}>
-            <LayoutSvg frame={frame} area={area} input={input} />
+          <View
+            accessible
+            role="img"
+            aria-label={describeDrawing(layout, area.surface)}
+            style={isSearching && styles.outdated}
+            {...(isMoving && !isSearching ? handlers : {})}
+          >
+            <View style={styles.untouchable}>
+              <LayoutSvg
+                frame={frame}
+                area={area}
+                input={input}
+                hasLetters={!draggedOrigin}
+              />
+            </View>
           </View>
-        </View>
-      </ScrollView>
-      <Legend />
-      {notes.length > 0 && (
-        <Text
-          variant="caption"
-          color="muted"
-          align="center"
-          style={styles.notes}
-        >
-          {notes.join(' ')}
-        </Text>
-      )}
-      {isSearching && (
-        <View style={styles.overlay}>
-          <SearchIndicator />
-        </View>
-      )}
-    </View>
+        </ScrollView>
+        <Legend />
+        {notes.length > 0 && (
+          <Text
+            variant="caption"
+            color="muted"
+            align="center"
+            style={styles.notes}
+          >
+            {notes.join(' ')}
+          </Text>
+        )}
+        {isSearching && (
+          <View style={styles.overlay}>
+            <SearchIndicator />
+          </View>
+        )}
+      </View>
+      <LayoutFigures plan={isSearching ? null : plan} />
+    </>
   );
 }
 

@@ -5,6 +5,7 @@ import { Section } from '../../../components/ui/Section';
 import { Text } from '../../../components/ui/Text';
 import {
   describeChalkLine,
+  describeChalkUse,
   describeSharedTile,
   listChalkLines,
   type AreaLayout,
@@ -55,6 +56,9 @@ function UnmemoizedLayoutDetails({
               text={describeChalkLine(line, surface)}
             />
           ))}
+          <Text variant="meta" color="muted">
+            {describeChalkUse(chalkLines, surface)}
+          </Text>
         </Section>
       )}
       <CutListSection layout={layout} surface={surface} />

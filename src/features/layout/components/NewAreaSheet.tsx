@@ -8,12 +8,13 @@ import {
   type NewAreaTarget,
   type NewAreaValues,
 } from '../../../domain/forms/layoutForm';
+import { useRecordId } from '../../../hooks/useRecordId';
 import type { SaveStatus } from '../../../hooks/useSave';
 
 interface NewAreaSheetProps {
   name: string;
   saveStatus: SaveStatus;
-  onSave: (target: NewAreaTarget) => void;
+  onSave: (areaId: string, target: NewAreaTarget) => void;
   onCreateProject: () => void;
   onClose: () => void;
 }
@@ -26,6 +27,7 @@ export function NewAreaSheet({
   onCreateProject,
   onClose,
 }: NewAreaSheetProps): ReactElement {
+  const areaId = useRecordId();
   return (
     <FormSheet<NewAreaValues, NewAreaTarget>
       title="Save as a new area"
@@ -33,7 +35,7 @@ export function NewAreaSheet({
       parse={parseNewAreaForm}
       submitLabel="Save"
       saveStatus={saveStatus}
-      onSubmit={onSave}
+      onSubmit={target => onSave(areaId, target)}
       onClose={onClose}
       secondaryButton={
         <Button

@@ -7,14 +7,13 @@ import { Notice } from '../../../components/ui/Notice';
 import type { Option } from '../../../components/ui/option';
 import { Section } from '../../../components/ui/Section';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
-import type { LayoutAdvice, LayoutPlan } from '../../../domain/layout';
+import type { LayoutAdvice } from '../../../domain/layout';
 import type {
   LayoutPattern,
   LayoutSettings,
   OriginMode,
 } from '../../../domain/types';
 import { spacing } from '../../../theme/tokens';
-import { LayoutFigures } from './LayoutFigures';
 
 const PATTERN_OPTIONS: Option<LayoutPattern>[] = [
   { value: 'straight', label: 'Straight' },
@@ -30,20 +29,17 @@ const ORIGIN_OPTIONS: Option<OriginMode>[] = [
 
 interface PlanSectionProps {
   settings: LayoutSettings;
-  /** Null during a search. */
-  plan: LayoutPlan | null;
   advice: readonly LayoutAdvice[];
   isMoving: boolean;
   onChange: (changes: Partial<LayoutSettings>) => void;
   onStartMoving: () => void;
-  /** The drawing. */
+  /** The drawing and its figures. */
   children: ReactNode;
 }
 
-/** The drawing with the controls that change it and the figures that follow. */
+/** The drawing with the controls that change it and the advice that follows. */
 export function PlanSection({
   settings,
-  plan,
   advice,
   isMoving,
   onChange,
@@ -60,7 +56,6 @@ export function PlanSection({
         onChange={pattern => onChange({ pattern })}
       />
       {children}
-      <LayoutFigures plan={plan} />
       <View style={styles.controls}>
         <ChipGroup
           label="Starting point"

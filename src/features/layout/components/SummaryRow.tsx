@@ -44,9 +44,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-
     paddingTop: spacing.m,
-
     paddingLeft: spacing.l,
     paddingRight: spacing.s,
     backgroundColor: colors.surface,

@@ -26,6 +26,7 @@ interface LayoutSvgProps {
   frame: Frame;
   area: PlannedArea;
   input: LayoutInput;
+  hasLetters: boolean;
 }
 
 /** Leaves a lane for every chalk line that the pattern can have, so that a drag never rescales the drawing. */
@@ -83,6 +84,7 @@ function UnmemoizedLayoutSvg({
   frame,
   area,
   input,
+  hasLetters,
 }: LayoutSvgProps): ReactElement {
   const { left, top, right, bottom } = getMargins(input);
   const chalkLines = listChalkLines(input);
@@ -92,7 +94,7 @@ function UnmemoizedLayoutSvg({
       height={top + frame.height + bottom}
     >
       <G transform={`translate(${left} ${top})`}>
-        <TileLayer frame={frame} input={input}>
+        <TileLayer frame={frame} input={input} hasLetters={hasLetters}>
           <OutlineLayer frame={frame} cutouts={area.cutouts} />
           {chalkLines.map((line, index) => (
             <ChalkMark

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../../components/ui/Text';
@@ -28,7 +28,7 @@ function LegendItem({
   );
 }
 
-export function Legend(): ReactElement {
+function UnmemoizedLegend(): ReactElement {
   const { colors } = useTheme();
   const middleY = SWATCH.bottom / 2;
   return (
@@ -54,6 +54,8 @@ export function Legend(): ReactElement {
     </View>
   );
 }
+
+export const Legend = memo(UnmemoizedLegend);
 
 const styles = StyleSheet.create({
   legend: {

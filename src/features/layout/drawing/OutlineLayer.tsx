@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import { CUTOUT_KIND_LABELS } from '../../../domain/cutout';
 import type { Cutout } from '../../../domain/types';
@@ -76,7 +76,7 @@ function CutoutShape({
   );
 }
 
-export function OutlineLayer({
+function UnmemoizedOutlineLayer({
   frame,
   cutouts,
 }: {
@@ -100,3 +100,5 @@ export function OutlineLayer({
     </G>
   );
 }
+
+export const OutlineLayer = memo(UnmemoizedOutlineLayer);

@@ -24,6 +24,8 @@ const MAX_JOINT_SHARE = 0.18;
 interface TileLayerProps {
   frame: Frame;
   input: LayoutInput;
+  /** Each letter is a native view, which is too slow for the frames of a drag. */
+  hasLetters: boolean;
   /** Drawn over the tiles and under their letters. */
   children: ReactNode;
 }
@@ -32,13 +34,15 @@ interface TileLayerProps {
 export function TileLayer({
   frame,
   input,
+  hasLetters,
   children,
 }: TileLayerProps): ReactElement {
   const { colors } = useTheme();
   const toBox = (rectangle: RectangleMm): Box =>
     projectRectangle(frame, rectangle);
-  const { tiledRegions, cutRegions, labels } = createLayoutDrawing(input);
-  const cutBoxes = cutRegions.map(toBox);
+  const drawing = createLayoutDrawing(input);
+  const labels = hasLetters ? drawing.labels : [];
+  const cutBoxes = drawing.cutRegions.map(toBox);
   const letterBoxes = labels.flatMap(
     ({ letter, box }) => fitLabel(letter, toBox(box)) ?? [],
   );
@@ -47,7 +51,10 @@ export function TileLayer({
   const { rowJoints, endJoints, endDashesMm } = listJoints(input, stride);
   return (
     <G>
-      <Path d={traceBoxes(tiledRegions.map(toBox))} fill={colors.fullTile} />
+      <Path
+        d={traceBoxes(drawing.tiledRegions.map(toBox))}
+        fill={colors.fullTile}
+      />
       <Path d={traceBoxes(cutBoxes)} fill={colors.cutTile} />
       <Path
         d={traceHatching(cutBoxes)}

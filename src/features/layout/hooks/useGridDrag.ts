@@ -1,5 +1,9 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { PanResponder, type GestureResponderHandlers } from 'react-native';
+import {
+  PanResponder,
+  type GestureResponderHandlers,
+  type PanResponderGestureState,
+} from 'react-native';
 import {
   moveOrigin,
   type LayoutInput,
@@ -7,44 +11,60 @@ import {
 } from '../../../domain/layout';
 import type { Frame } from '../drawing/frame';
 
-interface GridDrag {
+interface GridDragOptions {
   frame: Frame;
   input: LayoutInput;
+  /** Called once, when a drag that moved the grid ends. */
   onMove: (origin: LayoutOrigin) => void;
   onDraggingChange: (isDragging: boolean) => void;
 }
 
-/** Handlers that claim a touch at once and move the grid by whole millimetres. */
-export function useGridDrag(drag: GridDrag): GestureResponderHandlers {
-  const latest = useRef(drag);
+interface GridDrag {
+  /** They claim a touch at once. */
+  handlers: GestureResponderHandlers;
+  /** Null unless a drag is under way and has moved the grid. */
+  draggedOrigin: LayoutOrigin | null;
+}
+
+/** Moves by whole millimetres. Null when that is no movement. */
+function getDraggedOrigin(
+  { frame, input }: GridDragOptions,
+  { dx, dy }: PanResponderGestureState,
+): LayoutOrigin | null {
+  const deltaXMm = Math.round(dx / frame.scaleX);
+  const deltaYMm = Math.round((frame.directionY * dy) / frame.scaleY);
+  return deltaXMm === 0 && deltaYMm === 0
+    ? null
+    : moveOrigin(input, deltaXMm, deltaYMm);
+}
+
+/** Keeps the origin of a drag as local state, so that a move event renders only the caller. */
+export function useGridDrag(options: GridDragOptions): GridDrag {
+  const [draggedOrigin, setDraggedOrigin] = useState<LayoutOrigin | null>(null);
+  const latest = useRef(options);
   useLayoutEffect(() => {
-    latest.current = drag;
+    latest.current = options;
   });
 
   // A responder holds the state of its gesture, so it must outlive the renders that a drag causes.
   const [responder] = useState(() => {
-    let startInput = drag.input;
-    const endDrag = (): void => latest.current.onDraggingChange(false);
+    function endDrag(_event: unknown, gesture: PanResponderGestureState): void {
+      const origin = getDraggedOrigin(latest.current, gesture);
+      if (origin) {
+        latest.current.onMove(origin);
+      }
+      setDraggedOrigin(null);
+      latest.current.onDraggingChange(false);
+    }
     return PanResponder.create({
       onStartShouldSetPanResponder: () => true,
       onPanResponderTerminationRequest: () => false,
-      onPanResponderGrant: () => {
-        startInput = latest.current.input;
-        latest.current.onDraggingChange(true);
-      },
-      onPanResponderMove: (_event, { dx, dy }) => {
-        const { frame, onMove } = latest.current;
-        onMove(
-          moveOrigin(
-            startInput,
-            Math.round(dx / frame.scaleX),
-            Math.round((frame.directionY * dy) / frame.scaleY),
-          ),
-        );
-      },
+      onPanResponderGrant: () => latest.current.onDraggingChange(true),
+      onPanResponderMove: (_event, gesture) =>
+        setDraggedOrigin(getDraggedOrigin(latest.current, gesture)),
       onPanResponderRelease: endDrag,
       onPanResponderTerminate: endDrag,
     });
   });
-  return responder.panHandlers;
+  return { handlers: responder.panHandlers, draggedOrigin };
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useDependencies } from '../../../contexts/DependenciesContext';
 import { useToast } from '../../../contexts/ToastContext';
 import type { Repository } from '../../../data/repository';
@@ -17,10 +16,10 @@ interface LayoutSaving {
   status: SaveStatus;
   saveLayout: (areaId: string, settings: LayoutSettings) => void;
   saveNewArea: (
-    draftIndex: number,
     draft: PlannedDraft,
+    areaId: string,
     target: NewAreaTarget,
-    onSaved: (areaId: string) => void,
+    onSaved: () => void,
   ) => void;
 }
 
@@ -31,17 +30,14 @@ async function writeAreaWithLayout(
   area: PlannedArea,
   { projectId, name }: NewAreaTarget,
 ): Promise<boolean> {
-  const id = layout.areaId;
-  const otherAreas = (await areas.listByProject(projectId)).filter(
-    other => other.id !== id,
-  );
+  const otherAreas = await areas.listByProject(projectId);
   const defaultName = getDefaultName('Room', [
     ...(await rooms.listByProject(projectId)),
     ...otherAreas,
   ]);
   await layouts.save(layout, {
     ...area,
-    id,
+    id: layout.areaId,
     projectId,
     roomId: null,
     name: name || defaultName,
@@ -54,8 +50,6 @@ export function useLayoutSaving(): LayoutSaving {
   const { status, save } = useSave();
   const showToast = useToast();
   const offerStage = useStageOffer();
-  // A retry reuses the area's id, so it cannot add the area twice.
-  const [newAreaIds] = useState(() => new Map<number, string>());
 
   // The repository replaces the area's previous layout, whatever its id.
   const createLayout = (
@@ -70,9 +64,7 @@ export function useLayoutSaving(): LayoutSaving {
         ({ layouts }) => layouts.save(createLayout(areaId, settings)),
         () => showToast('Layout saved'),
       ),
-    saveNewArea(draftIndex, { area, settings }, target, onSaved) {
-      const areaId = newAreaIds.get(draftIndex) ?? generateId();
-      newAreaIds.set(draftIndex, areaId);
+    saveNewArea({ area, settings }, areaId, target, onSaved) {
       void save(
         repository =>
           writeAreaWithLayout(
@@ -83,7 +75,7 @@ export function useLayoutSaving(): LayoutSaving {
           ),
         isFirstArea => {
           showToast('Area and layout saved');
-          onSaved(areaId);
+          onSaved();
           void offerStage(isFirstArea ? target.projectId : null, 'measured');
         },
       );

@@ -123,7 +123,7 @@ function Planner({
           message={formatLayoutText(
             title ? `Tile layout: ${title}` : 'Tile layout',
             result.value,
-            area.surface,
+            area,
           )}
           onClose={closeSheet}
         />
@@ -132,8 +132,8 @@ function Planner({
         <NewAreaSheet
           name={area.name}
           saveStatus={saving.status}
-          onSave={target =>
-            saving.saveNewArea(planner.selectedIndex, draft, target, areaId => {
+          onSave={(areaId, target) =>
+            saving.saveNewArea(draft, areaId, target, () => {
               closeSheet();
               planner.linkArea(areaId);
             })

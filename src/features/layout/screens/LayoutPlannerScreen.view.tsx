@@ -9,7 +9,6 @@ import {
   describeCounts,
   listLayoutAdvice,
   moveOrigin,
-  type AreaLayout,
   type AreaLayoutResult,
   type LayoutAdvice,
   type LayoutDraft,
@@ -103,18 +102,13 @@ export function LayoutPlannerView(props: LayoutPlannerViewProps): ReactElement {
     onChange,
   } = props;
   const { area, settings } = draft;
-  // The lists are too heavy to follow every frame, so they keep the layout from before the drag.
-  const [layoutBeforeDrag, setLayoutBeforeDrag] = useState<AreaLayout | null>(
-    null,
-  );
+  const [isDragging, setIsDragging] = useState(false);
   const layout = result.ok ? result.value : null;
   const setOrigin = (origin: LayoutOrigin): void =>
     onChange({ ...origin, originMode: 'manual' });
 
   const announcement =
-    isMoving && layout && !layoutBeforeDrag && !isSearching
-      ? describeCounts(layout.plan)
-      : null;
+    isMoving && layout && !isSearching ? describeCounts(layout.plan) : null;
   useEffect(() => {
     if (announcement) {
       AccessibilityInfo.announceForAccessibility(announcement);
@@ -160,18 +154,21 @@ export function LayoutPlannerView(props: LayoutPlannerViewProps): ReactElement {
           onChange={index => props.onSelectIndex(Number(index))}
         />
       )}
-      <ScrollView scrollEnabled={layoutBeforeDrag === null}>
+      <ScrollView scrollEnabled={!isDragging}>
         <SummaryRow draft={draft} onEditSizes={props.onEditSizes} />
         {layout && (
           <>
             <PlanSection
               settings={settings}
-              plan={isSearching ? null : layout.plan}
               advice={
                 isSearching
                   ? []
                   : [
-                      ...listLayoutAdvice(layout, area.deductionMm2),
+                      ...listLayoutAdvice(
+                        layout,
+                        area.deductionMm2,
+                        settings.originMode,
+                      ),
                       ...(boxShortage ? [boxShortage] : []),
                     ]
               }
@@ -185,16 +182,11 @@ export function LayoutPlannerView(props: LayoutPlannerViewProps): ReactElement {
                 isSearching={isSearching}
                 isMoving={isMoving}
                 onMove={setOrigin}
-                onDraggingChange={isDragging =>
-                  setLayoutBeforeDrag(isDragging ? layout : null)
-                }
+                onDraggingChange={setIsDragging}
               />
             </PlanSection>
             {!isSearching && (
-              <LayoutDetails
-                layout={layoutBeforeDrag ?? layout}
-                surface={area.surface}
-              />
+              <LayoutDetails layout={layout} surface={area.surface} />
             )}
           </>
         )}
