@@ -6,8 +6,21 @@ import { createNameParser, parseShortText } from './textParsers';
 
 const FLOOR_NAME = 'Floor';
 
-/** In order around the room, so A and C run along its length. */
-const WALL_NAMES = ['Wall A', 'Wall B', 'Wall C', 'Wall D'];
+/** In order around the room, each with the side that it runs along. */
+export const WALLS = [
+  { name: 'Wall A', side: 'length' },
+  { name: 'Wall B', side: 'width' },
+  { name: 'Wall C', side: 'length' },
+  { name: 'Wall D', side: 'width' },
+] as const;
+
+export const DIMENSION_PARSERS = {
+  length: createLengthParser('a length'),
+  width: createLengthParser('a width'),
+  height: createLengthParser('a wall height'),
+};
+
+export type RoomDimension = keyof typeof DIMENSION_PARSERS;
 
 export interface RoomFormValues {
   name: string;
@@ -34,7 +47,7 @@ export const EMPTY_ROOM_FORM_VALUES: RoomFormValues = {
   length: '',
   width: '',
   height: '',
-  selectedAreaNames: [FLOOR_NAME, ...WALL_NAMES],
+  selectedAreaNames: [FLOOR_NAME, ...WALLS.map(wall => wall.name)],
   cutouts: {},
 };
 
@@ -42,9 +55,8 @@ export const EMPTY_ROOM_FORM_VALUES: RoomFormValues = {
 export function parseRoomDraft(values: RoomFormValues): RoomResult {
   const result = parseFields(values, {
     name: parseShortText,
-    length: createLengthParser('a length'),
-    width: createLengthParser('a width'),
-    height: allowBlank(createLengthParser('a wall height'), null),
+    ...DIMENSION_PARSERS,
+    height: allowBlank(DIMENSION_PARSERS.height, null),
   });
   if (!result.ok) {
     return result;
@@ -60,10 +72,10 @@ export function parseRoomDraft(values: RoomFormValues): RoomResult {
   const walls =
     height === null
       ? []
-      : WALL_NAMES.map((wallName, index) => ({
-          name: wallName,
+      : WALLS.map(wall => ({
+          name: wall.name,
           surface: 'wall' as const,
-          lengthMm: index % 2 === 0 ? length : width,
+          lengthMm: result.value[wall.side],
           widthMm: height,
         }));
   const availableAreas = [floor, ...walls].map(area => ({

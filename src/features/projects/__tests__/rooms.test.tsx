@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildArea, buildRoom } from '../../../../test/records';
+import {
+  buildArea,
+  buildCutout,
+  buildLayout,
+  buildRoom,
+} from '../../../../test/records';
 import {
   fillFields,
   pressButton,
@@ -70,6 +75,55 @@ describe('a new room', () => {
       'Wall B',
       'Wall D',
     ]);
+  });
+});
+
+describe("a room's size", () => {
+  async function openSizeSheet() {
+    const phone = await openProject(async ({ rooms, layouts }, projectId) => {
+      await rooms.save(buildRoom({ projectId }), [
+        buildArea({ name: 'Floor' }),
+        buildArea({
+          id: 'wall',
+          name: 'Wall A',
+          surface: 'wall',
+          widthMm: 2400,
+          cutouts: [buildCutout()],
+        }),
+      ]);
+      await layouts.save(buildLayout({ areaId: 'wall' }));
+    });
+    await pressButton('Options for Bathroom');
+    await pressButton('Change room size');
+    return phone;
+  }
+
+  test('changes a wall and keeps its door and layout', async () => {
+    await openSizeSheet();
+    await fillFields({ Length: '5' });
+    await pressButton('Save');
+    expect(
+      screen.getByRole('button', { name: /^Wall A/ }),
+    ).toHaveAccessibleName(
+      'Wall A, 5.00 × 2.40 m · door 1.60 m², 10.40 m², Layout',
+    );
+  });
+
+  test('is refused when a cutout no longer fits', async () => {
+    await openSizeSheet();
+    await fillFields({ 'Wall height': '1.2' });
+    await pressButton('Save');
+    expect(
+      screen.getByText(/^Wall A: The door no longer fits/),
+    ).toBeOnTheScreen();
+  });
+
+  test('stays as typed when the save fails', async () => {
+    const { connection } = await openSizeSheet();
+    await fillFields({ Length: '5' });
+    connection.failNextWrite();
+    await pressButton('Save');
+    expect(screen.getByLabelText('Length')).toHaveDisplayValue('5');
   });
 });
 

@@ -1,25 +1,23 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
-import { ButtonRow } from '../../../components/ui/ButtonRow';
-import { EmptyState } from '../../../components/ui/EmptyState';
+import { StyleSheet, View } from 'react-native';
 import { GroupHeader } from '../../../components/ui/GroupHeader';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ListRow } from '../../../components/ui/ListRow';
+import { Text } from '../../../components/ui/Text';
 import { calculateNetAreaMm2, sumNetAreaMm2 } from '../../../domain/area';
 import { describeArea } from '../../../domain/areaText';
 import { formatArea } from '../../../domain/numberFormat';
-import type { Room } from '../../../domain/types';
-import { createStylesHook } from '../../../theme/createStylesHook';
+import type { Area, Room } from '../../../domain/types';
 import { spacing } from '../../../theme/tokens';
 import type { Measurements } from '../readMeasurements';
+import { AddAreaButtons } from './AddAreaButtons';
 import { AreaThumbnail } from './AreaThumbnail';
 
 export interface AreaListActions {
   onAddRoom: () => void;
   onAddArea: () => void;
   onOpenArea: (areaId: string) => void;
-  onOpenRoomMenu: (room: Room) => void;
+  onOpenRoomMenu: (room: Room, roomAreas: Area[]) => void;
 }
 
 export function AreaList({
@@ -31,26 +29,6 @@ export function AreaList({
   onOpenArea,
   onOpenRoomMenu,
 }: Measurements & AreaListActions): ReactElement {
-  const styles = useStyles();
-  if (areas.length === 0) {
-    return (
-      <EmptyState
-        icon="ruler-square"
-        title="No areas yet"
-        message="Measure a whole room in one go, or add a single floor or wall."
-        actionLabel="Add room"
-        onAction={onAddRoom}
-      >
-        <Button
-          variant="text"
-          icon="plus"
-          label="Add area"
-          onPress={onAddArea}
-        />
-      </EmptyState>
-    );
-  }
-
   const ungroupedTitle = rooms.length > 0 ? 'Other areas' : 'All areas';
   const groups = [...rooms, null]
     .map(room => ({
@@ -60,22 +38,22 @@ export function AreaList({
     .filter(({ roomAreas }) => roomAreas.length > 0);
   return (
     <>
-      <View style={styles.actions}>
-        <ButtonRow>
-          <Button
-            variant="text"
-            icon="plus"
-            label="Add room"
-            onPress={onAddRoom}
-          />
-          <Button
-            variant="text"
-            icon="plus"
-            label="Add area"
-            onPress={onAddArea}
-          />
-        </ButtonRow>
-      </View>
+      <AddAreaButtons
+        hasAreas={areas.length > 0}
+        onAddRoom={onAddRoom}
+        onAddArea={onAddArea}
+      />
+      {areas.length === 0 && (
+        <View style={styles.empty}>
+          <Text role="heading" variant="heading" align="center">
+            No areas yet
+          </Text>
+          <Text color="muted" align="center">
+            Measure once. The estimate, the layout and the quote follow from
+            there.
+          </Text>
+        </View>
+      )}
       {groups.map(({ room, roomAreas }) => (
         <View key={room?.id ?? ungroupedTitle}>
           <GroupHeader
@@ -86,7 +64,7 @@ export function AreaList({
                 icon="dots-horizontal"
                 variant="muted"
                 label={`Options for ${room.name}`}
-                onPress={() => onOpenRoomMenu(room)}
+                onPress={() => onOpenRoomMenu(room, roomAreas)}
               />
             )}
           </GroupHeader>
@@ -102,7 +80,6 @@ export function AreaList({
                   ? { label: 'Layout', tone: 'primary' }
                   : undefined
               }
-              isSample={area.isSample}
               onPress={() => onOpenArea(area.id)}
             />
           ))}
@@ -112,6 +89,6 @@ export function AreaList({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  actions: { paddingHorizontal: spacing.s, backgroundColor: colors.surface },
-}));
+const styles = StyleSheet.create({
+  empty: { gap: spacing.xs, padding: spacing.xl },
+});

@@ -1,12 +1,14 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import { LONG_NAME, noop } from '../../../../dev/stories/storyProps';
-import { buildRoom } from '../../../../test/records';
+import { buildArea, buildRoom } from '../../../../test/records';
 import { RoomMenuView } from './RoomMenu.view';
 
 export default {
   component: RoomMenuView,
   args: {
-    renameStatus: 'idle',
+    areas: [buildArea()],
+    saveStatus: 'idle',
+    onResize: noop,
     onAddArea: noop,
     onRename: noop,
     onDelete: noop,

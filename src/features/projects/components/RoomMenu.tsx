@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
-import type { Room } from '../../../domain/types';
+import type { Area, Room } from '../../../domain/types';
 import { useDeletion } from '../../../hooks/useDeletion';
 import { useSave } from '../../../hooks/useSave';
 import { RoomMenuView } from './RoomMenu.view';
 
 interface RoomMenuProps {
   room: Room;
+  areas: readonly Area[];
   onAddArea: (roomId: string) => void;
   onClose: () => void;
 }
 
 export function RoomMenu({
   room,
+  areas,
   onAddArea,
   onClose,
 }: RoomMenuProps): ReactElement {
@@ -20,8 +22,12 @@ export function RoomMenu({
   return (
     <RoomMenuView
       room={room}
-      renameStatus={status}
+      areas={areas}
+      saveStatus={status}
       onClose={onClose}
+      onResize={resizedAreas =>
+        save(({ rooms }) => rooms.save(room, resizedAreas), onClose)
+      }
       onRename={name =>
         save(({ rooms }) => rooms.rename(room.id, name), onClose)
       }

@@ -4,13 +4,16 @@ import { FormSheet } from '../../../components/modals/FormSheet';
 import { Sheet } from '../../../components/modals/Sheet';
 import { MenuRow } from '../../../components/ui/MenuRow';
 import { parseRoomName } from '../../../domain/forms/roomForm';
-import type { Room } from '../../../domain/types';
+import type { Area, Room } from '../../../domain/types';
 import type { SaveStatus } from '../../../hooks/useSave';
+import { RoomSizeSheet } from './RoomSizeSheet';
 
 interface RoomMenuViewProps {
   room: Room;
-  renameStatus: SaveStatus;
+  areas: readonly Area[];
+  saveStatus: SaveStatus;
   onAddArea: () => void;
+  onResize: (resizedAreas: Area[]) => void;
   onRename: (name: string) => void;
   onDelete: () => void;
   onClose: () => void;
@@ -18,21 +21,33 @@ interface RoomMenuViewProps {
 
 export function RoomMenuView({
   room,
-  renameStatus,
+  areas,
+  saveStatus,
   onAddArea,
+  onResize,
   onRename,
   onDelete,
   onClose,
 }: RoomMenuViewProps): ReactElement {
-  const [isRenaming, setIsRenaming] = useState(false);
-  if (isRenaming) {
+  const [sheet, setSheet] = useState<'menu' | 'size' | 'name'>('menu');
+  if (sheet === 'size') {
+    return (
+      <RoomSizeSheet
+        areas={areas}
+        saveStatus={saveStatus}
+        onSave={onResize}
+        onClose={onClose}
+      />
+    );
+  }
+  if (sheet === 'name') {
     return (
       <FormSheet
         title="Rename room"
         initialValues={{ name: room.name }}
         parse={parseRoomName}
         submitLabel="Save"
-        saveStatus={renameStatus}
+        saveStatus={saveStatus}
         onSubmit={({ name }) => onRename(name)}
         onClose={onClose}
         renderFields={form => (
@@ -45,6 +60,12 @@ export function RoomMenuView({
     <Sheet title={room.name} onClose={onClose}>
       <MenuRow
         variant="action"
+        icon="ruler-square"
+        label="Change room size"
+        onPress={() => setSheet('size')}
+      />
+      <MenuRow
+        variant="action"
         icon="plus"
         label="Add area to this room"
         onPress={onAddArea}
@@ -53,7 +74,7 @@ export function RoomMenuView({
         variant="action"
         icon="pencil-outline"
         label="Rename room"
-        onPress={() => setIsRenaming(true)}
+        onPress={() => setSheet('name')}
       />
       <MenuRow
         variant="danger"

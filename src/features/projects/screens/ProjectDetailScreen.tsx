@@ -5,7 +5,7 @@ import {
   type ReactElement,
 } from 'react';
 import { describeProjectDeletion } from '../../../domain/projectText';
-import type { Room } from '../../../domain/types';
+import type { Area, Room } from '../../../domain/types';
 import { useAction } from '../../../hooks/useAction';
 import { useDeletion } from '../../../hooks/useDeletion';
 import { useQuery } from '../../../hooks/useQuery';
@@ -33,7 +33,10 @@ export function ProjectDetailScreen({
   const { projectId, tab = 'areas' } = route.params;
   const runAction = useAction();
   const deleteRecord = useDeletion();
-  const [menuRoom, setMenuRoom] = useState<Room | null>(null);
+  const [roomMenu, setRoomMenu] = useState<{
+    room: Room;
+    areas: Area[];
+  } | null>(null);
   const query = useQuery<ProjectDetail | null>(
     useCallback(
       repository => readProjectDetail(repository, projectId),
@@ -62,7 +65,7 @@ export function ProjectDetailScreen({
           onAddArea: () => navigation.navigate('AreaForm', { projectId }),
           onOpenArea: areaId =>
             navigation.navigate('AreaForm', { projectId, areaId }),
-          onOpenRoomMenu: setMenuRoom,
+          onOpenRoomMenu: (room, areas) => setRoomMenu({ room, areas }),
         }}
         quoteActions={{
           onCreateQuote: () => navigation.navigate('QuoteForm', { projectId }),
@@ -83,13 +86,13 @@ export function ProjectDetailScreen({
         onDelete={deleteProject}
         onBack={navigation.goBack}
       />
-      {menuRoom && (
+      {roomMenu && (
         <RoomMenu
-          room={menuRoom}
+          {...roomMenu}
           onAddArea={roomId =>
             navigation.navigate('AreaForm', { projectId, roomId })
           }
-          onClose={() => setMenuRoom(null)}
+          onClose={() => setRoomMenu(null)}
         />
       )}
     </>
