@@ -115,6 +115,19 @@ describe('the layout of an area', () => {
     expect(screen.getByRole('heading', { name: /^Layout/ })).toBeOnTheScreen();
   });
 
+  test('returns to the planner that opened the form', async () => {
+    await openProject(async (repository, projectId) => {
+      await seedWall(repository, projectId);
+      await repository.layouts.save(buildLayout({ areaId: 'wall' }));
+    });
+    await pressButton(/^Shower wall/);
+    await pressButton('Plan layout');
+    await pressButton('Edit area and cutouts');
+    await pressButton('Plan layout');
+    await pressButton('Back');
+    expect(screen.getByRole('heading', { name: 'Project' })).toBeOnTheScreen();
+  });
+
   test('is not planned when the save fails', async () => {
     const { connection } = await openWall();
     await fillFields({ Length: '5' });

@@ -42,8 +42,15 @@ function AreaForm({
     ...rooms,
     ...otherAreas,
   ]);
-  const openPlanner = (): void =>
-    navigation.replace('LayoutPlanner', { areaId: id });
+
+  function openPlanner(): void {
+    // A planner that opened this form shows this area already, and may hold edits.
+    if (navigation.getState().routes.at(-2)?.name === 'LayoutPlanner') {
+      navigation.goBack();
+    } else {
+      navigation.replace('LayoutPlanner', { areaId: id });
+    }
+  }
 
   const formProps = useFormScreen({
     initialValues: toAreaFormValues(area),
