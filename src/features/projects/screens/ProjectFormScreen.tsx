@@ -9,6 +9,7 @@ import {
   type ProjectFormValues,
 } from '../../../domain/forms/projectForm';
 import { useFormScreen } from '../../../hooks/useFormScreen';
+import { useInitialFocus } from '../../../hooks/useInitialFocus';
 import { useInitialQuery } from '../../../hooks/useQuery';
 import { useRecordId } from '../../../hooks/useRecordId';
 import type { StackScreenProps } from '../../../navigation/types';
@@ -60,6 +61,7 @@ function ProjectForm({
       ? () => navigation.replace('ProjectDetail', { projectId: id })
       : undefined,
   });
+  useInitialFocus(formProps.form, 'clientName');
   return <ProjectFormView {...formProps} isNew={isNew} />;
 }
 

@@ -6,6 +6,7 @@ import {
 } from '../../../../domain/forms/taskForm';
 import type { CalendarDate, Task } from '../../../../domain/types';
 import { useFormScreen } from '../../../../hooks/useFormScreen';
+import { useInitialFocus } from '../../../../hooks/useInitialFocus';
 import { useInitialQuery } from '../../../../hooks/useQuery';
 import { useRecordId } from '../../../../hooks/useRecordId';
 import type { StackScreenProps } from '../../../../navigation/types';
@@ -29,6 +30,7 @@ function TaskForm({ projectId, task, dueDate }: TaskFormProps): ReactElement {
       write: ({ tasks }) => tasks.remove(id),
     },
   });
+  useInitialFocus(formProps.form, 'title');
   return <TaskFormView {...formProps} />;
 }
 
