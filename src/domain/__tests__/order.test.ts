@@ -11,7 +11,7 @@ import {
   toOrderFormValues,
 } from '../forms/orderForm';
 import { isOrderLate, listSuppliers } from '../order';
-import { createOrderText } from '../orderText';
+import { createOrderMessage } from '../orderText';
 
 test.each([
   ['ordered', '2027-01-11', true],
@@ -78,10 +78,10 @@ describe('the order form', () => {
   });
 });
 
-describe('createOrderText', () => {
+describe('createOrderMessage', () => {
   const sampleProfile = buildBusinessProfile({ isSample: true });
   const createText = (overrides, profile) =>
-    createOrderText(
+    createOrderMessage(
       {
         supplier: 'Northside',
         orders: overrides.map(fields => ({
@@ -90,20 +90,34 @@ describe('createOrderText', () => {
         })),
       },
       profile,
-    );
+    ).text;
 
-  test('lists planned and placed orders separately, above the signature', () => {
-    const orders = [
-      { materialName: 'Grout', unit: 'bag', quantity: 1, status: 'ordered' },
-      { expectedDate: '2027-01-20' },
-    ];
-    expect(createText(orders, buildBusinessProfile())).toBe(
+  const placedGrout = {
+    materialName: 'Grout',
+    unit: 'bag',
+    quantity: 1,
+    status: 'ordered',
+  };
+
+  test('requests the planned orders, above the signature', () => {
+    expect(
+      createText([{ expectedDate: '2027-01-20' }], buildBusinessProfile()),
+    ).toBe(
       [
         'Order for Northside',
         'Please supply:\n- Floor tile 600 × 300: 10 boxes\n  For Bath, by 20 Jan 2027',
-        'Already ordered, awaiting delivery:\n- Grout: 1 bag\n  For Bath',
         'True Line Tiling\n+1 202 555 0100\noffice@example.com',
       ].join('\n\n'),
+    );
+  });
+
+  test('omits a placed order beside a planned one', () => {
+    expect(createText([placedGrout, {}], null)).not.toContain('Grout');
+  });
+
+  test('is a delivery check when every order is placed', () => {
+    expect(createText([placedGrout], null)).toBe(
+      'Delivery check for Northside\n\nThis is not a new order. Please confirm delivery of:\n- Grout: 1 bag\n  For Bath',
     );
   });
 

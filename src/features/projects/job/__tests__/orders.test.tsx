@@ -8,6 +8,7 @@ import { openScreen } from '../../../../../test/renderApp';
 import { createPhoneWithProject } from '../../../../../test/seedProject';
 import {
   fillFields,
+  pickDate,
   pressButton,
   selectOption,
 } from '../../../../../test/userActions';
@@ -73,6 +74,15 @@ describe("a project's orders", () => {
     );
   });
 
+  test("an earlier order date clears the expected date's error", async () => {
+    await openPanel('orders', { orders: [slate] });
+    await pressButton(/^Slate/);
+    await pickDate('Expected date', '2027-01-08');
+    await pressButton('Save');
+    await pickDate('Order date', '2027-01-04');
+    expect(screen.queryByText(/^Choose an expected date/)).toBeNull();
+  });
+
   test('an order can be deleted', async () => {
     await openPanel('orders', { orders: [slate] });
     await pressButton(/^Slate/);
@@ -91,6 +101,48 @@ describe("a project's orders", () => {
     expect(await shareText(phone)).toBe(
       'Order for Northside\n\nPlease supply:\n- Slate: 10 boxes\n  For Kitchen',
     );
+  });
+});
+
+describe('after sharing', () => {
+  async function shareProjectOrders(phone) {
+    await openScreen(phone, 'ProjectDetail', {
+      projectId: phone.projectId,
+      tab: 'orders',
+    });
+    await pressButton('Share orders for Northside');
+    await pressButton('Share text');
+  }
+
+  async function listStatuses({ repository }) {
+    const orders = await repository.orders.listOpenBySupplier('Northside');
+    return orders.map(order => [order.materialName, order.status]);
+  }
+
+  test('only the shared orders are marked as ordered', async () => {
+    const phone = await createPhoneWithTwoProjects('Northside');
+    await shareProjectOrders(phone);
+    await pressButton('Mark as ordered');
+    expect(await listStatuses(phone)).toEqual([
+      ['Slate', 'ordered'],
+      ['Grout', 'planned'],
+    ]);
+  });
+
+  test('"Not now" leaves the orders planned', async () => {
+    const phone = await createPhoneWithProject({ orders: [slate] });
+    await shareProjectOrders(phone);
+    await pressButton('Not now');
+    expect(await listStatuses(phone)).toEqual([['Slate', 'planned']]);
+  });
+
+  test('a delivery check makes no offer', async () => {
+    await shareProjectOrders(
+      await createPhoneWithProject({
+        orders: [{ ...slate, status: 'ordered' }],
+      }),
+    );
+    expect(screen.queryByText('Mark as ordered?')).toBeNull();
   });
 });
 

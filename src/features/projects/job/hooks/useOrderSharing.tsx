@@ -1,8 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { ShareSheet } from '../../../../components/modals/ShareSheet';
+import { useDialogs } from '../../../../contexts/DialogContext';
 import { useRepository } from '../../../../contexts/RepositoryContext';
 import { useToast } from '../../../../contexts/ToastContext';
-import { createOrderText } from '../../../../domain/orderText';
+import { formatCount } from '../../../../domain/numberFormat';
+import {
+  createOrderMessage,
+  type OrderMessage,
+} from '../../../../domain/orderText';
+import { useAction } from '../../../../hooks/useAction';
 
 interface OrderSharing {
   shareOrders: (supplier: string) => void;
@@ -13,18 +19,37 @@ interface OrderSharing {
 /** Shares a supplier's open orders: those of one project, or without `projectId` of all. */
 export function useOrderSharing(projectId?: string): OrderSharing {
   const repository = useRepository();
+  const { confirm } = useDialogs();
   const showToast = useToast();
-  const [message, setMessage] = useState<string | null>(null);
+  const runAction = useAction();
+  const [message, setMessage] = useState<OrderMessage | null>(null);
 
-  async function readMessage(supplier: string): Promise<string> {
+  async function readMessage(supplier: string): Promise<OrderMessage> {
     const openOrders = await repository.orders.listOpenBySupplier(supplier);
     const orders = openOrders.filter(
       order => projectId === undefined || order.projectId === projectId,
     );
-    return createOrderText(
+    return createOrderMessage(
       { supplier, orders },
       await repository.company.getProfile(),
     );
+  }
+
+  async function offerMarkOrdered(orderIds: string[]): Promise<void> {
+    if (
+      orderIds.length > 0 &&
+      (await confirm({
+        title: 'Mark as ordered?',
+        message: `The message asks for ${formatCount(orderIds.length, 'item')}. Anything left as planned is asked for again the next time you share.`,
+        cancelLabel: 'Not now',
+        confirmLabel: 'Mark as ordered',
+      }))
+    ) {
+      await runAction(
+        ({ orders }) => orders.markOrdered(orderIds),
+        () => showToast('Marked as ordered'),
+      );
+    }
   }
 
   return {
@@ -32,10 +57,11 @@ export function useOrderSharing(projectId?: string): OrderSharing {
       readMessage(supplier).then(setMessage, () =>
         showToast('Could not load, try again', 'danger'),
       ),
-    shareSheet: message !== null && (
+    shareSheet: message && (
       <ShareSheet
-        title="Material order"
-        message={message}
+        title={message.title}
+        message={message.text}
+        onShared={() => offerMarkOrdered(message.requestedOrderIds)}
         onClose={() => setMessage(null)}
       />
     ),
