@@ -20,6 +20,7 @@ export interface TaskActions {
 }
 
 interface TaskRowProps extends TaskActions {
+  /** With `projectName`, the row also names its project and marks a sample. */
   task: Task & { projectName?: string };
   /** Omits the divider, for the last row of a card. */
   isLast?: boolean;
@@ -44,7 +45,8 @@ export function TaskRow({
   const styles = useStyles();
   const today = useToday();
   const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
-  const { title, dueDate, isDone, isSample } = task;
+  const { title, dueDate, isDone } = task;
+  const hasSampleBadge = task.isSample && task.projectName !== undefined;
   const badge = getDueBadge(task, today);
   const dateText =
     dueDate !== null && dueDate !== today && formatRelativeDate(dueDate, today);
@@ -65,7 +67,7 @@ export function TaskRow({
         />
       </Touchable>
       <Touchable
-        label={[title, subtitle, badge?.label, isSample && SAMPLE_LABEL]
+        label={[title, subtitle, badge?.label, hasSampleBadge && SAMPLE_LABEL]
           .filter(Boolean)
           .join(', ')}
         onPress={() => onOpenTask(task)}
@@ -88,7 +90,7 @@ export function TaskRow({
         </View>
         <View style={styles.badges}>
           {badge && <Badge {...badge} />}
-          {isSample && <SampleBadge />}
+          {hasSampleBadge && <SampleBadge />}
         </View>
       </Touchable>
     </View>

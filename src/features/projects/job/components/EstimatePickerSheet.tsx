@@ -1,17 +1,12 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
-import { SearchSheetFrame } from '../../../../components/modals/SearchSheetFrame';
-import type { Option } from '../../../../components/ui/option';
 import type { Page, PageRequest } from '../../../../data/paging';
 import type { Repository } from '../../../../data/repository';
-import { formatDate, toCalendarDate } from '../../../../domain/calendarDate';
-import { formatCount } from '../../../../domain/numberFormat';
-import type { Calculation, WithProjectName } from '../../../../domain/types';
 import { usePagedQuery } from '../../../../hooks/usePagedQuery';
-import { SAMPLE_LABEL } from '../../../../components/ui/SampleBadge';
-import { mapQuery } from '../../../../hooks/useQuery';
-
-type NamedCalculation = WithProjectName<Calculation>;
+import {
+  EstimatePickerView,
+  type NamedCalculation,
+} from './EstimatePickerSheet.view';
 
 interface EstimatePickerSheetProps {
   projectId: string;
@@ -38,28 +33,12 @@ async function readProjectFirst(
   };
 }
 
-function toOption(calculation: NamedCalculation): Option<string> {
-  return {
-    value: calculation.id,
-    label: calculation.label,
-    description: [
-      calculation.projectName,
-      formatCount(calculation.results.boxCount, 'box', 'boxes'),
-      formatDate(toCalendarDate(new Date(calculation.createdAt))),
-      calculation.isSample && SAMPLE_LABEL,
-    ]
-      .filter(Boolean)
-      .join(' · '),
-  };
-}
-
 function EstimatePicker({
   projectId,
-  onSelect,
-  onClose,
+  ...actions
 }: EstimatePickerSheetProps): ReactElement {
   const [search, setSearch] = useState('');
-  const { query, onEndReached } = usePagedQuery<NamedCalculation>(
+  const pagedQuery = usePagedQuery<NamedCalculation>(
     useCallback(
       (repository, page) =>
         search
@@ -69,19 +48,11 @@ function EstimatePicker({
     ),
   );
   return (
-    <SearchSheetFrame
-      title="Choose an estimate"
-      search={{ label: 'Search estimates', value: search, onChange: setSearch }}
-      query={mapQuery(query, rows => rows.map(toOption))}
-      emptyMessage={
-        search
-          ? 'No estimate matches this search.'
-          : 'No saved estimates yet. Tap Estimate on this project and save the result.'
-      }
-      value={null}
-      onChange={option => onSelect(option.value)}
-      onEndReached={onEndReached}
-      onClose={onClose}
+    <EstimatePickerView
+      {...pagedQuery}
+      {...actions}
+      search={search}
+      onSearchChange={setSearch}
     />
   );
 }

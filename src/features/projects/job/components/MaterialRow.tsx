@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../../components/ui/Button';
-import {
-  SAMPLE_LABEL,
-  SampleBadge,
-} from '../../../../components/ui/SampleBadge';
 import { Text } from '../../../../components/ui/Text';
 import { Touchable } from '../../../../components/ui/Touchable';
 import {
@@ -45,7 +41,7 @@ export function MaterialRow({
 }: MaterialRowProps): ReactElement {
   const styles = useStyles();
   const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
-  const { id, name, unit, isSample } = material;
+  const { id, name, unit } = material;
   const subtitle = describeTypeAndPrice(material);
   const costMinor = calculateMaterialCostMinor(material);
   const cost =
@@ -60,9 +56,7 @@ export function MaterialRow({
   return (
     <View style={styles.row}>
       <Touchable
-        label={[name, subtitle, cost, isSample && SAMPLE_LABEL]
-          .filter(Boolean)
-          .join(', ')}
+        label={[name, subtitle, cost].filter(Boolean).join(', ')}
         onPress={() => onOpen(id)}
         style={styles.content}
       >
@@ -75,14 +69,16 @@ export function MaterialRow({
               {subtitle}
             </Text>
           </View>
-          <View style={styles.cost}>
-            {cost !== false && (
-              <Text variant="rowTitle" isTabular>
-                {cost}
-              </Text>
-            )}
-            {isSample && <SampleBadge />}
-          </View>
+          {cost !== false && (
+            <Text
+              variant="rowTitle"
+              align="right"
+              isTabular
+              style={styles.shrink}
+            >
+              {cost}
+            </Text>
+          )}
         </View>
         <SupplyBar material={material} />
       </Touchable>
@@ -140,7 +136,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     columnGap: spacing.xs,
   },
   texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  cost: { flexShrink: 1, alignItems: 'flex-end' },
   supply: {
     alignItems: 'center',
     alignContent: 'center',

@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OptionSheet } from '../../../../components/modals/OptionSheet';
 import { Badge, type BadgeProps } from '../../../../components/ui/Badge';
 import { Icon } from '../../../../components/ui/Icon';
 import { ListRow } from '../../../../components/ui/ListRow';
-import { toOptions } from '../../../../components/ui/option';
+import {
+  SAMPLE_LABEL,
+  SampleBadge,
+} from '../../../../components/ui/SampleBadge';
 import { Touchable } from '../../../../components/ui/Touchable';
 import { useToday } from '../../../../contexts/TodayContext';
 import { formatQuantity } from '../../../../domain/materialUnit';
@@ -13,19 +15,10 @@ import {
   isOrderLate,
   ORDER_STATUS_LABELS,
 } from '../../../../domain/order';
-import {
-  ORDER_STATUSES,
-  type MaterialOrder,
-  type OrderStatus,
-} from '../../../../domain/types';
+import type { MaterialOrder, OrderStatus } from '../../../../domain/types';
 import type { ToneName } from '../../../../theme/colors';
-import { SampleBadge } from '../../../../components/ui/SampleBadge';
 import { radius, spacing } from '../../../../theme/tokens';
-
-export const ORDER_STATUS_OPTIONS = toOptions(
-  ORDER_STATUSES,
-  ORDER_STATUS_LABELS,
-);
+import { OrderStatusSheet } from './OrderStatusSheet';
 
 const STATUS_TONES: Record<OrderStatus, ToneName> = {
   planned: 'violet',
@@ -40,7 +33,7 @@ export interface OrderActions {
 }
 
 interface OrderRowProps extends OrderActions {
-  /** With `projectName`, the row also names its supplier and project. */
+  /** With `projectName`, the row also names its supplier and project, and marks a sample. */
   order: MaterialOrder & { projectName?: string };
 }
 
@@ -57,6 +50,7 @@ export function OrderRow({
         label: ORDER_STATUS_LABELS[order.status],
         tone: STATUS_TONES[order.status],
       };
+  const hasSampleBadge = order.isSample && order.projectName !== undefined;
   const subtitle = [
     `${formatQuantity(order.quantity, order.unit)} · ${describeOrderDate(order, today)}`,
     order.projectName && `${order.projectName} · ${order.supplier}`,
@@ -71,23 +65,27 @@ export function OrderRow({
         onPress={() => onOpenOrder(order)}
         trailing={
           <Touchable
-            label={`Status of ${order.materialName}, ${badge.label}${order.isSample ? ', Sample' : ''}`}
+            label={[
+              `Status of ${order.materialName}`,
+              badge.label,
+              hasSampleBadge && SAMPLE_LABEL,
+            ]
+              .filter(Boolean)
+              .join(', ')}
             onPress={() => setIsSheetOpen(true)}
             style={styles.status}
           >
             <View style={styles.badges}>
               <Badge {...badge} />
-              {order.isSample && <SampleBadge />}
+              {hasSampleBadge && <SampleBadge />}
             </View>
             <Icon name="chevron-down" size={18} />
           </Touchable>
         }
       />
       {isSheetOpen && (
-        <OptionSheet
-          label={order.materialName}
-          options={ORDER_STATUS_OPTIONS}
-          value={order.status}
+        <OrderStatusSheet
+          order={order}
           onChange={status => onChangeStatus(order, status)}
           onClose={() => setIsSheetOpen(false)}
         />

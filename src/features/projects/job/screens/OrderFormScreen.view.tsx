@@ -14,9 +14,9 @@ import {
 } from '../../../../domain/forms/orderForm';
 import { formatQuantity } from '../../../../domain/materialUnit';
 import { formatNumber } from '../../../../domain/numberFormat';
-import type { MaterialSummary } from '../../../../domain/types';
+import type { CalendarDate, MaterialSummary } from '../../../../domain/types';
 import type { FormViewProps } from '../../../../hooks/useFormScreen';
-import { ORDER_STATUS_OPTIONS } from '../components/OrderRow';
+import { ORDER_STATUS_OPTIONS } from '../components/OrderStatusSheet';
 
 /** A longer unit would leave no width for the quantity. The hint shows it in full. */
 const MAX_SUFFIX_LENGTH = 16;
@@ -88,6 +88,9 @@ export function OrderFormView({
 }: OrderFormViewProps): ReactElement {
   const supplier = form.getFieldProps('supplier');
   const expectedDate = form.getFieldProps('expectedDate');
+  // Setting both clears the expected date's error, which depends on the order date.
+  const changeOrderDate = (orderDate: CalendarDate): void =>
+    form.setValues({ orderDate, expectedDate: expectedDate.value });
   return (
     <FormScreen
       {...screen}
@@ -105,7 +108,11 @@ export function OrderFormView({
             onChange={supplier.onChange}
           />
         )}
-        <DateField label="Order date" {...form.getFieldProps('orderDate')} />
+        <DateField
+          label="Order date"
+          {...form.getFieldProps('orderDate')}
+          onChange={changeOrderDate}
+        />
         <DateField
           label="Expected date"
           {...expectedDate}
