@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { listNextChoices } from '../../../domain/estimateAreas';
 import { getProjectName } from '../../../domain/project';
+import { useOpenProject } from '../../../hooks/useOpenProject';
 import { useQuery } from '../../../hooks/useQuery';
 import type { StackNavigation } from '../../../navigation/types';
 import type { NextStepsProps } from '../components/NextSteps';
@@ -12,6 +13,7 @@ export function useNextSteps(
   projectId: string | undefined,
 ): NextStepsProps | undefined {
   const navigation = useNavigation<StackNavigation>();
+  const openProject = useOpenProject();
   const query = useQuery(
     useCallback(
       async repository => ({
@@ -30,7 +32,7 @@ export function useNextSteps(
     projectName: getProjectName(project),
     nextAreas: listNextChoices(choices).map(({ area }) => area),
     onEstimate: () => navigation.navigate('Estimator', params),
-    onOpenProject: () => navigation.popTo('ProjectDetail', params),
+    onOpenProject: () => openProject(params),
     // Replacing History makes the saved quote lead back to the project.
     onCreateQuote: () => navigation.replace('QuoteForm', params),
   };

@@ -6,9 +6,9 @@ import type { Repository } from '../../../data/repository';
 import type { EstimateLabelValues } from '../../../domain/forms/estimateForm';
 import { useAddEstimateMaterials } from '../../../hooks/useAddEstimateMaterials';
 import { useDeletion } from '../../../hooks/useDeletion';
+import { useOpenProject } from '../../../hooks/useOpenProject';
 import { useQuery } from '../../../hooks/useQuery';
 import { useSave } from '../../../hooks/useSave';
-import type { ProjectTab } from '../../../navigation/params/projects';
 import type {
   StackNavigation,
   StackScreenProps,
@@ -37,16 +37,11 @@ function LoadedCalculation(detail: CalculationDetail): ReactElement {
   const { calculation, project } = detail;
   const navigation = useNavigation<StackNavigation>();
   const addMaterials = useAddEstimateMaterials();
+  const openProject = useOpenProject();
   const deleteRecord = useDeletion();
   const { status, save } = useSave();
   const [sheet, setSheet] = useState<'label' | 'project' | null>(null);
   const closeSheet = (): void => setSheet(null);
-
-  function openProject(tab?: ProjectTab): void {
-    if (project) {
-      navigation.navigate('ProjectDetail', { projectId: project.id, tab });
-    }
-  }
 
   function saveLabel(values: EstimateLabelValues): void {
     const changes = {
@@ -79,13 +74,15 @@ function LoadedCalculation(detail: CalculationDetail): ReactElement {
         onPlanLayout={() =>
           navigation.navigate('LayoutPlanner', { estimate: calculation.inputs })
         }
-        onOpenProject={() => openProject()}
+        onOpenProject={() => project && openProject({ projectId: project.id })}
         onAddMaterials={() =>
           project
             ? addMaterials(calculation.id, project.id)
             : setSheet('project')
         }
-        onOpenMaterials={() => openProject('materials')}
+        onOpenMaterials={() =>
+          project && openProject({ projectId: project.id, tab: 'materials' })
+        }
         onDelete={deleteCalculation}
         onBack={navigation.goBack}
       />

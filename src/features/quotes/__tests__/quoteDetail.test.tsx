@@ -4,7 +4,7 @@ import { PROJECT } from '../../../../test/referenceQuote';
 import { createPhone, openScreen } from '../../../../test/renderApp';
 import { TODAY } from '../../../../test/testDependencies';
 import { fillFields, pressButton } from '../../../../test/userActions';
-import { openQuote, saveQuote } from './quoteActions';
+import { createPhoneWithProject, openQuote, saveQuote } from './quoteActions';
 
 async function shareQuote() {
   await pressButton('Share');
@@ -147,4 +147,17 @@ describe('Share', () => {
       /^True Line Tiling\n\nQUOTE/,
     );
   });
+});
+
+test('opening the project returns to the one that the quote was opened from', async () => {
+  const phone = await createPhoneWithProject();
+  await saveQuote(phone, { projectId: PROJECT.id });
+  await openScreen(phone, 'ProjectDetail', {
+    projectId: PROJECT.id,
+    tab: 'quotes',
+  });
+  await pressButton(/Q-2027-001/);
+  await pressButton(/^Project, /);
+  await pressButton('Back');
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });

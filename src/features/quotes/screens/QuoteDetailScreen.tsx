@@ -13,6 +13,7 @@ import {
 import { duplicateQuote } from '../../../domain/quoteDraft';
 import { useAction } from '../../../hooks/useAction';
 import { useDeletion } from '../../../hooks/useDeletion';
+import { useOpenProject } from '../../../hooks/useOpenProject';
 import { useQuery } from '../../../hooks/useQuery';
 import { useRecordId } from '../../../hooks/useRecordId';
 import type {
@@ -48,6 +49,7 @@ function QuoteDetail(records: QuoteRecords): ReactElement {
   const showToast = useToast();
   const runAction = useAction();
   const deleteRecord = useDeletion();
+  const openProject = useOpenProject();
   const duplicateId = useRecordId();
   const [isSharing, setIsSharing] = useState(false);
   const document = createQuoteDocument(records);
@@ -99,9 +101,7 @@ function QuoteDetail(records: QuoteRecords): ReactElement {
         onEdit={() => navigation.navigate('QuoteForm', { quoteId: quote.id })}
         onShare={() => setIsSharing(true)}
         onChangeStatus={status => changeStatus(quote, status)}
-        onOpenProject={projectId =>
-          navigation.navigate('ProjectDetail', { projectId })
-        }
+        onOpenProject={projectId => openProject({ projectId })}
         onDuplicate={saveDuplicate}
         onDelete={deleteQuote}
       />
