@@ -8,14 +8,16 @@ export type FaultKind = 'error' | 'timeout';
 /** Records the statements that pass through it, and fails one on request. */
 export function createFaultyConnection(connection: SqlConnection) {
   let statements: string[] = [];
-  let fault: { index: number; kind: FaultKind } | undefined;
+  let fault: { isMatch: () => boolean; kind: FaultKind } | undefined;
   return {
     async execute(sql, parameters) {
-      const isFaulty = statements.push(sql) - 1 === fault?.index;
-      if (!isFaulty) {
+      statements.push(sql);
+      if (!fault?.isMatch()) {
         return connection.execute(sql, parameters);
       }
-      if (fault.kind === 'timeout') {
+      const { kind } = fault;
+      fault = undefined;
+      if (kind === 'timeout') {
         await connection.execute(sql, parameters);
       }
       throw INJECTED_FAILURE;
@@ -23,7 +25,10 @@ export function createFaultyConnection(connection: SqlConnection) {
     /** Fails the statement at `index`, counted from the next one. */
     failStatement(index: number, kind: FaultKind) {
       statements = [];
-      fault = { index, kind };
+      fault = { isMatch: () => statements.length > index, kind };
+    },
+    failNextCommit(kind: FaultKind) {
+      fault = { isMatch: () => statements.at(-1) === 'COMMIT', kind };
     },
     async recordStatements(operation: () => Promise<unknown>) {
       statements = [];
