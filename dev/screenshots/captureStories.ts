@@ -25,8 +25,8 @@ async function openStorybook(page: Page, { phone, colorScheme, fontScale = 1 }: 
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
   await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
   await page.setViewportSize(phone);
-  // Without its sockets, Storybook cannot reload the page when a file is saved.
-  await page.routeWebSocket(/.*/, () => {});
+  // Without its socket, Vite cannot reload the page when a file is saved.
+  await page.routeWebSocket(url => url.pathname === '/', () => {});
   await page.route('/favicon.ico', route => route.fulfill({ body: '' }));
   await page.goto(`/iframe.html?id=${storyId}&globals=fontScale:${fontScale}`);
 }

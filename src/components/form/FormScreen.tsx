@@ -1,10 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  Children,
+  useDeferredValue,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import type { SaveStatus } from '../../hooks/useSave';
 import { Screen } from '../screen/Screen';
 import { MenuRow } from '../ui/MenuRow';
 import { Section } from '../ui/Section';
 import { FormScrollView } from './FormScrollView';
 import { SaveBar } from './SaveBar';
+
+const INITIAL_SECTION_COUNT = 2;
 
 interface FormScreenProps {
   title: string;
@@ -32,6 +39,9 @@ export function FormScreen({
   onDelete,
   children,
 }: FormScreenProps): ReactElement {
+  // A long form appears sooner when the sections below the first screenful follow a frame later.
+  const isComplete = useDeferredValue(true, false);
+  const sections = Children.toArray(children);
   return (
     <Screen
       title={title}
@@ -44,8 +54,8 @@ export function FormScreen({
       }
     >
       <FormScrollView>
-        {children}
-        {onDelete && (
+        {isComplete ? sections : sections.slice(0, INITIAL_SECTION_COUNT)}
+        {isComplete && onDelete && (
           <Section isList>
             <MenuRow
               variant="danger"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { QueryState } from '../../hooks/useQuery';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
@@ -10,9 +10,9 @@ import { PageScrollView } from './PageScrollView';
 import { QueryBoundary } from './QueryBoundary';
 
 /** Viewport heights that stay mounted, which bounds memory on a long list. */
-const WINDOW_SIZE = 7;
+const WINDOW_SIZE = 5;
 
-interface RecordListProps<Row> {
+export interface RecordListProps<Row> {
   query: QueryState<readonly Row[]>;
   renderRow: (row: Row) => ReactElement;
   onEndReached?: () => void;
@@ -23,8 +23,7 @@ interface RecordListProps<Row> {
   onClearFilter?: () => void;
 }
 
-/** A virtualized list with its loading, error, empty and no-match states. */
-export function RecordList<Row extends { id: string }>({
+function RecordListContent<Row extends { id: string }>({
   query,
   renderRow,
   onEndReached,
@@ -72,6 +71,14 @@ export function RecordList<Row extends { id: string }>({
       }
     </QueryBoundary>
   );
+}
+
+/** A virtualized list with its loading, error, empty and no-match states. */
+export function RecordList<Row extends { id: string }>(
+  props: RecordListProps<Row>,
+): ReactElement {
+  // Deferred, so that a keystroke in a search field is drawn before the rows are.
+  return useDeferredValue(<RecordListContent {...props} />);
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,4 @@
-import {
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Option, OptionGroupProps } from './option';
 
@@ -31,16 +25,23 @@ export function HorizontalScroller<Value extends string>({
   optionStyle,
 }: HorizontalScrollerProps<Value>): ReactElement {
   const scrollView = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const selectedOffset = value === null ? undefined : offsets[value];
+  const offsets = useRef(new Map<Value | null, number>());
 
-  useEffect(() => {
-    if (selectedOffset !== undefined) {
-      scrollView.current?.scrollTo({
-        x: Math.max(0, selectedOffset - LEADING_MARGIN),
-      });
+  function scrollToOption(optionValue: Value | null): void {
+    const offset = offsets.current.get(optionValue);
+    if (offset !== undefined) {
+      scrollView.current?.scrollTo({ x: Math.max(0, offset - LEADING_MARGIN) });
     }
-  }, [selectedOffset]);
+  }
+
+  function recordOffset(optionValue: Value, offset: number): void {
+    offsets.current.set(optionValue, offset);
+    if (optionValue === value) {
+      scrollToOption(value);
+    }
+  }
+
+  useEffect(() => scrollToOption(value), [value]);
 
   return (
     <View role={role} aria-label={label}>
@@ -56,7 +57,7 @@ export function HorizontalScroller<Value extends string>({
             key={option.value}
             style={optionStyle}
             onLayout={({ nativeEvent: { layout } }) =>
-              setOffsets(current => ({ ...current, [option.value]: layout.x }))
+              recordOffset(option.value, layout.x)
             }
           >
             {renderOption(option)}
