@@ -169,7 +169,7 @@ export function buildQuoteLine(overrides: Partial<QuoteLine> = {}): QuoteLine {
     quantity: 1,
     unit: '',
     unitPriceMinor: 38_000,
-    sourceCalculationId: null,
+    sourceEstimate: null,
     ...overrides,
   };
 }

@@ -39,7 +39,7 @@ export const LINKS: readonly Link[] = [
   ...defineLinks('serviceId', 'services', { optional: ['quotes'] }),
   ...defineLinks('quoteId', 'quotes', { required: ['quoteLines'] }),
   ...defineLinks('sourceCalculationId', 'calculations', {
-    optional: ['materials', 'quoteLines'],
+    optional: ['materials'],
   }),
 ];
 

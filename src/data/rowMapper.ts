@@ -33,7 +33,7 @@ const CODECS: Record<FieldType, Codec> = {
     decode: value => fromScaledInteger(Number(value), FRACTION_DIGITS.quantity),
   },
   json: {
-    encode: value => JSON.stringify(value),
+    encode: value => (value === null ? null : JSON.stringify(value)),
     decode: value => JSON.parse(String(value)),
   },
 };

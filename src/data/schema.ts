@@ -29,8 +29,6 @@ const PARENT_PROJECT =
   'projectId TEXT NOT NULL REFERENCES projects (id) ON DELETE CASCADE';
 const OPTIONAL_PROJECT =
   'projectId TEXT REFERENCES projects (id) ON DELETE SET NULL';
-const SOURCE_CALCULATION =
-  'sourceCalculationId TEXT REFERENCES calculations (id) ON DELETE SET NULL';
 
 const VERSION_1 = [
   defineRecordTable(
@@ -93,7 +91,8 @@ const VERSION_1 = [
   defineRecordTable(
     'materials',
     `${PARENT_PROJECT},
-    ${SOURCE_CALCULATION},
+    sourceCalculationId TEXT REFERENCES calculations (id) ON DELETE SET NULL,
+    sourceEstimate TEXT,
     name TEXT NOT NULL,
     type TEXT NOT NULL,
     unit TEXT NOT NULL,
@@ -189,7 +188,7 @@ const VERSION_1 = [
     sequence INTEGER PRIMARY KEY,
     id TEXT NOT NULL,
     quoteId TEXT NOT NULL REFERENCES quotes (id) ON DELETE CASCADE,
-    ${SOURCE_CALCULATION},
+    sourceEstimate TEXT,
     description TEXT NOT NULL,
     quantity INTEGER NOT NULL,
     unit TEXT NOT NULL,
@@ -221,7 +220,6 @@ const VERSION_1 = [
   defineIndex('quotes', 'serviceId'),
   defineIndex('quotes', 'status'),
   defineIndex('quoteLines', 'quoteId'),
-  defineIndex('quoteLines', 'sourceCalculationId'),
   defineIndex('inquiries', 'projectId'),
   defineIndex('inquiries', 'status'),
   // Partial indexes hold only the samples, so counting them does not scan the user's records.

@@ -1,6 +1,18 @@
-import type { Calculation, EstimateInput, Material } from './types';
+import { toSourceEstimate } from './sourceEstimate';
+import { formatTileSize } from './tileSizes';
+import type {
+  Calculation,
+  EstimateInput,
+  Material,
+  SourceEstimate,
+} from './types';
 
-export type EstimateMaterial = Omit<Material, 'id' | 'isSample' | 'projectId'>;
+export interface EstimateMaterial extends Omit<
+  Material,
+  'id' | 'isSample' | 'projectId'
+> {
+  sourceEstimate: SourceEstimate;
+}
 
 /** "Wall tiling" or "Floor tiling", and "Tiling" for mixed or typed areas. */
 export function prefixWithSurface(inputs: EstimateInput, noun: string): string {
@@ -11,22 +23,22 @@ export function prefixWithSurface(inputs: EstimateInput, noun: string): string {
 }
 
 /** The tile, the grout and any adhesive, at the quantities to purchase. */
-export function createEstimateMaterials({
-  id,
-  currencyCode,
-  inputs,
-  results,
-}: Pick<
-  Calculation,
-  'id' | 'currencyCode' | 'inputs' | 'results'
->): EstimateMaterial[] {
-  const source = { currencyCode, sourceCalculationId: id };
-  const tileSize = `${inputs.tileLengthMm} × ${inputs.tileWidthMm}`;
+export function createEstimateMaterials(
+  calculation: Calculation,
+): EstimateMaterial[] {
+  const { currencyCode, inputs, results } = calculation;
+  const source = {
+    currencyCode,
+    sourceCalculationId: calculation.id,
+    sourceEstimate: toSourceEstimate(calculation),
+  };
   const materials: EstimateMaterial[] = [
     {
       ...source,
       type: 'tile',
-      name: inputs.tileName || prefixWithSurface(inputs, `tile ${tileSize}`),
+      name:
+        inputs.tileName ||
+        prefixWithSurface(inputs, `tile ${formatTileSize(inputs)}`),
       unit: 'box',
       quantityNeeded: results.boxCount,
       unitPriceMinor: inputs.boxPriceMinor,

@@ -4,6 +4,7 @@ import {
   prefixWithSurface,
 } from './estimateMaterials';
 import { roundAreaToM2 } from './numberFormat';
+import { toSourceEstimate } from './sourceEstimate';
 import {
   MATERIAL_TYPES,
   type Calculation,
@@ -34,7 +35,7 @@ export function createEstimateQuoteLines(
     unit: 'm²',
     unitPriceMinor: calculation.inputs.laborRateMinor,
     currencyCode: calculation.currencyCode,
-    sourceCalculationId: calculation.id,
+    sourceEstimate: toSourceEstimate(calculation),
   }));
   const materials = calculations.flatMap(createEstimateMaterials);
   const materialItems = MATERIAL_TYPES.flatMap(type =>
@@ -50,7 +51,7 @@ export function createEstimateQuoteLines(
       unit: item.unit,
       unitPriceMinor: priceMinor ?? 0,
       isPriceMissing: priceMinor === null,
-      sourceCalculationId: item.sourceCalculationId,
+      sourceEstimate: item.sourceEstimate,
     };
   });
 }

@@ -1,21 +1,24 @@
 import { useDialogs } from '../contexts/DialogContext';
 import { useRepository } from '../contexts/RepositoryContext';
 import { useToast } from '../contexts/ToastContext';
+import { formatEstimateLabels } from '../domain/sourceEstimate';
+import type { SourceEstimate } from '../domain/types';
 import { useAction } from './useAction';
 import { useLock } from './useLock';
+import { useReplacementPrompt } from './useReplacementPrompt';
 import { SAVE_FAILED_MESSAGE } from './useSave';
 
-/** Adds an estimate's materials to a project. A second time, it offers to update them. */
+/** Adds an estimate's materials to a project. Where the work is already listed, it offers to update or replace those rows. */
 export function useAddEstimateMaterials(): (
   calculationId: string,
   projectId: string,
-  onSaved?: () => void,
 ) => Promise<void> {
   const { materials } = useRepository();
   const { confirm } = useDialogs();
   const showToast = useToast();
   const runAction = useAction();
   const runLocked = useLock();
+  const promptReplacement = useReplacementPrompt();
 
   const confirmUpdate = (): Promise<boolean> =>
     confirm({
@@ -25,21 +28,44 @@ export function useAddEstimateMaterials(): (
       confirmLabel: 'Update',
     });
 
-  return (calculationId, projectId, onSaved) =>
-    runLocked(async () => {
-      const isAdded = await materials
-        .isCalculationAdded(calculationId, projectId)
-        .catch(() => null);
-      if (isAdded === null) {
-        showToast(SAVE_FAILED_MESSAGE, 'danger');
-      } else if (!isAdded || (await confirmUpdate())) {
-        await runAction(
-          () => materials.saveFromCalculation(calculationId, projectId),
-          () => {
-            showToast(isAdded ? 'Materials updated' : 'Materials added');
-            onSaved?.();
-          },
-        );
-      }
+  const chooseReplaced = (
+    overlapping: SourceEstimate[],
+  ): Promise<SourceEstimate[] | null> =>
+    promptReplacement(overlapping, {
+      title: 'Replace the earlier materials?',
+      message: `The project has materials from ${formatEstimateLabels(overlapping)}, which looks like the same work. Replacing them keeps their orders, so nothing is ordered twice.`,
+      canKeepBoth: true,
     });
+
+  async function addMaterials(
+    calculationId: string,
+    projectId: string,
+  ): Promise<void> {
+    const isAdded = await materials.isCalculationAdded(
+      calculationId,
+      projectId,
+    );
+    if (isAdded && !(await confirmUpdate())) {
+      return;
+    }
+    const replaced = isAdded
+      ? []
+      : await chooseReplaced(
+          await materials.listOverlappingEstimates(calculationId, projectId),
+        );
+    if (replaced) {
+      const isUpdate = isAdded || replaced.length > 0;
+      await runAction(
+        () => materials.saveFromCalculation(calculationId, projectId, replaced),
+        () => showToast(isUpdate ? 'Materials updated' : 'Materials added'),
+      );
+    }
+  }
+
+  return (calculationId, projectId) =>
+    runLocked(() =>
+      addMaterials(calculationId, projectId).catch(() =>
+        showToast(SAVE_FAILED_MESSAGE, 'danger'),
+      ),
+    );
 }

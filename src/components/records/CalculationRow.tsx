@@ -2,16 +2,20 @@ import type { ReactElement } from 'react';
 import { formatDate, toCalendarDate } from '../../domain/calendarDate';
 import { calculateEstimateAreaMm2 } from '../../domain/estimate';
 import { formatArea, formatCount } from '../../domain/numberFormat';
+import { formatTileSize } from '../../domain/tileSizes';
 import type { Calculation } from '../../domain/types';
 import { ListRow } from '../ui/ListRow';
 
 interface CalculationRowProps {
   calculation: Calculation;
+  /** For a list whose group headers give the date. */
+  isDateHidden?: boolean;
   onOpen: (calculationId: string) => void;
 }
 
 export function CalculationRow({
   calculation,
+  isDateHidden,
   onOpen,
 }: CalculationRowProps): ReactElement {
   const { inputs, results } = calculation;
@@ -19,10 +23,13 @@ export function CalculationRow({
     <ListRow
       title={calculation.label}
       subtitle={[
-        formatDate(toCalendarDate(new Date(calculation.createdAt))),
+        !isDateHidden &&
+          formatDate(toCalendarDate(new Date(calculation.createdAt))),
         formatArea(calculateEstimateAreaMm2(inputs.areas)),
-        `${inputs.tileLengthMm} × ${inputs.tileWidthMm}`,
-      ].join(' · ')}
+        formatTileSize(inputs),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       value={formatCount(results.boxCount, 'box', 'boxes')}
       isSample={calculation.isSample}
       onPress={() => onOpen(calculation.id)}

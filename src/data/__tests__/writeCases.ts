@@ -1,4 +1,5 @@
 import * as records from '../../../test/records';
+import { toSourceEstimate } from '../../domain/sourceEstimate';
 import type { Repository } from '../repository';
 
 /** Larger than a database page, so that storing it always needs more disk space. */
@@ -7,14 +8,13 @@ const SAMPLE_OPTIONS = { today: records.RECORD_DATE, currencyCode: 'EUR' };
 
 const projectId = 'project';
 const areaId = 'floor';
+const olderCalculation = records.buildCalculation({ id: 'older' });
 const sentQuote = records.buildQuote({
   id: 'quote',
   projectId,
   serviceId: 'service',
   status: 'sent',
-  lines: [
-    records.buildQuoteLine({ id: 'line', sourceCalculationId: 'calculation' }),
-  ],
+  lines: [records.buildQuoteLine({ id: 'line' })],
 });
 
 /** The linked records that the cases change. */
@@ -125,6 +125,11 @@ export const ALL_WRITES = {
   'areas.remove': [areaId],
   'layouts.remove': ['layout'],
   'layouts.removeByArea': [areaId],
+  'materials.saveFromCalculation (replacing)': [
+    'calculation',
+    projectId,
+    [toSourceEstimate(olderCalculation)],
+  ],
   'materials.remove': ['material'],
   'tasks.setDone': ['task', true],
   'tasks.remove': ['task'],
@@ -154,6 +159,13 @@ export function getMethodPath(caseName: string) {
 
 /** Adds what only this case needs to the existing records. */
 export async function prepareWrite(repository: Repository, caseName: string) {
+  if (caseName === 'materials.saveFromCalculation (replacing)') {
+    await repository.calculations.save(olderCalculation);
+    await repository.materials.saveFromCalculation(
+      olderCalculation.id,
+      projectId,
+    );
+  }
   if (getMethodPath(caseName) === 'removeSamples') {
     await repository.loadSamples(SAMPLE_OPTIONS);
     const [sample] = (await repository.projects.list({ limit: 1 })).rows;

@@ -1,8 +1,16 @@
 import { createEstimateMaterials } from '../../domain/estimateMaterials';
-import type { Material, MaterialSummary } from '../../domain/types';
+import { listOverlappingEstimates } from '../../domain/sourceEstimate';
+import type {
+  Material,
+  MaterialSummary,
+  SourceEstimate,
+} from '../../domain/types';
+import type { Reader, Transaction } from '../database';
+import { deleteRows } from '../links';
 import { requireRecord, selectRecords, updateColumns } from '../records';
 import { RECORD_FIELDS, type Table } from '../rowMapper';
-import { hasRows, whereAll, whereEquals, type SqlFragment } from '../sql';
+import { hasRows, whereAll, whereEquals } from '../sql';
+import { AREAS } from './areas';
 import { CALCULATIONS } from './calculations';
 import {
   createListByProject,
@@ -12,7 +20,7 @@ import {
   type RepositoryContext,
 } from './common';
 
-export const MATERIALS: Table<Material> = {
+const MATERIALS: Table<Material> = {
   name: 'materials',
   fields: {
     ...RECORD_FIELDS,
@@ -25,6 +33,16 @@ export const MATERIALS: Table<Material> = {
     currencyCode: 'plain',
     sourceCalculationId: 'plain',
   },
+};
+
+export interface SourcedMaterial extends Material {
+  sourceEstimate: SourceEstimate | null;
+}
+
+/** A save through `MATERIALS` leaves `sourceEstimate` as it is. */
+export const SOURCED_MATERIALS: Table<SourcedMaterial> = {
+  name: 'materials',
+  fields: { ...MATERIALS.fields, sourceEstimate: 'json' },
 };
 
 // The status is tested inside the sum, so that SQLite uses the index on materialId.
@@ -50,19 +68,48 @@ export interface MaterialRepository extends ProjectChildRepository<
   MaterialSummary
 > {
   get(id: string): Promise<MaterialSummary | null>;
-  /** Adds the calculation's materials to the project, or updates the ones added before. Links a calculation that has no project. */
-  saveFromCalculation(calculationId: string, projectId: string): Promise<void>;
+  /**
+   * Adds the calculation's materials to the project, or updates the ones added before.
+   * They take over the rows and orders of the `replaced` estimates. Links a calculation that has no project.
+   */
+  saveFromCalculation(
+    calculationId: string,
+    projectId: string,
+    replaced?: readonly SourceEstimate[],
+  ): Promise<void>;
+  /** The other estimates, deleted ones too, that likely gave the project materials for the same work. */
+  listOverlappingEstimates(
+    calculationId: string,
+    projectId: string,
+  ): Promise<SourceEstimate[]>;
   isCalculationAdded(
     calculationId: string,
     projectId: string,
   ): Promise<boolean>;
 }
 
-function whereAddedFrom(calculationId: string, projectId: string): SqlFragment {
-  return whereAll(
-    whereEquals('sourceCalculationId', calculationId),
+function selectProjectMaterials(
+  reader: Reader,
+  projectId: string,
+): Promise<SourcedMaterial[]> {
+  return selectRecords(
+    reader,
+    SOURCED_MATERIALS,
     whereEquals('projectId', projectId),
   );
+}
+
+/** Deletes a material. Its orders move to `successorId`, or are unlinked when that is null. */
+async function mergeMaterial(
+  transaction: Transaction,
+  id: string,
+  successorId: string | null,
+): Promise<void> {
+  await transaction.execute(
+    'UPDATE orders SET materialId = ? WHERE materialId = ?',
+    [successorId, id],
+  );
+  await deleteRows(transaction, MATERIALS.name, whereEquals('id', id));
 }
 
 export function createMaterialRepository(
@@ -73,40 +120,64 @@ export function createMaterialRepository(
     ...createRecordRepository(context, MATERIALS),
     get: createRecordRepository(context, MATERIAL_SUMMARIES).get,
     listByProject: createListByProject(context, MATERIAL_SUMMARIES),
-    saveFromCalculation: (calculationId, projectId) =>
+    saveFromCalculation: (calculationId, projectId, replaced = []) =>
       database.write(async transaction => {
         const calculation = await requireRecord(
           transaction,
           CALCULATIONS,
           calculationId,
         );
-        const added = await selectRecords(
-          transaction,
-          MATERIALS,
-          whereAddedFrom(calculationId, projectId),
+        const rows = await selectProjectMaterials(transaction, projectId);
+        const replacedRows = rows.filter(row =>
+          replaced.some(({ id }) => id === row.sourceEstimate?.id),
         );
+        const reusableRows = [
+          ...rows.filter(row => row.sourceCalculationId === calculationId),
+          ...replacedRows,
+        ];
         const materials = createEstimateMaterials(calculation).map(
           material => ({
             ...material,
             projectId,
             id:
-              added.find(({ type }) => type === material.type)?.id ??
+              reusableRows.find(({ type }) => type === material.type)?.id ??
               generateId(),
           }),
         );
-        await saveInputs(transaction, MATERIALS, materials, getNow());
+        await saveInputs(transaction, SOURCED_MATERIALS, materials, getNow());
+        for (const row of replacedRows) {
+          const successor = materials.find(({ type }) => type === row.type);
+          if (successor?.id !== row.id) {
+            await mergeMaterial(transaction, row.id, successor?.id ?? null);
+          }
+        }
         if (calculation.projectId === null) {
           await updateColumns(transaction, CALCULATIONS.name, calculationId, {
             projectId,
           });
         }
       }),
+    listOverlappingEstimates: (calculationId, projectId) =>
+      database.read(async reader =>
+        listOverlappingEstimates(
+          await requireRecord(reader, CALCULATIONS, calculationId),
+          await selectProjectMaterials(reader, projectId),
+          await selectRecords(
+            reader,
+            AREAS,
+            whereEquals('projectId', projectId),
+          ),
+        ),
+      ),
     isCalculationAdded: (calculationId, projectId) =>
       database.read(reader =>
         hasRows(
           reader,
           MATERIALS.name,
-          whereAddedFrom(calculationId, projectId),
+          whereAll(
+            whereEquals('sourceCalculationId', calculationId),
+            whereEquals('projectId', projectId),
+          ),
         ),
       ),
   };

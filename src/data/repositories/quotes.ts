@@ -83,7 +83,7 @@ export const QUOTE_LINES: Table<QuoteLine & { quoteId: string }> = {
     quantity: 'hundredths',
     unit: 'plain',
     unitPriceMinor: 'plain',
-    sourceCalculationId: 'plain',
+    sourceEstimate: 'json',
   },
 };
 

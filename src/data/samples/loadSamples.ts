@@ -11,7 +11,7 @@ import {
 } from '../repositories/company';
 import { INQUIRIES } from '../repositories/inquiries';
 import { LAYOUTS } from '../repositories/layouts';
-import { MATERIALS } from '../repositories/materials';
+import { SOURCED_MATERIALS } from '../repositories/materials';
 import { ORDERS } from '../repositories/orders';
 import { PROJECTS } from '../repositories/projects';
 import { writeQuote } from '../repositories/quotes';
@@ -34,7 +34,12 @@ async function insertJobs(
   const projects = createSampleProjects(context);
   const services = createSampleServices(context);
   const { rooms, areas, layouts } = createSampleAreas(context, projects);
-  const calculations = createSampleCalculations(context, projects, areas);
+  const calculations = createSampleCalculations(
+    context,
+    projects,
+    rooms,
+    areas,
+  );
   const { materials, orders } = createSampleMaterials(
     context,
     projects,
@@ -55,7 +60,7 @@ async function insertJobs(
   await insertRecords(transaction, AREAS, areas);
   await insertRecords(transaction, LAYOUTS, layouts);
   await insertRecords(transaction, CALCULATIONS, Object.values(calculations));
-  await insertRecords(transaction, MATERIALS, materials);
+  await insertRecords(transaction, SOURCED_MATERIALS, materials);
   await insertRecords(transaction, ORDERS, orders);
   await insertRecords(transaction, TASKS, tasks);
   await insertRecords(transaction, INQUIRIES, inquiries);

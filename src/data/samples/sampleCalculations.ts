@@ -1,12 +1,11 @@
-import { calculateDeductionMm2 } from '../../domain/area';
 import { calculateEstimate } from '../../domain/estimate';
-import { FRACTION_DIGITS, fromScaledInteger } from '../../domain/scaledInteger';
+import { toEstimateArea } from '../../domain/estimateAreas';
 import type {
   Area,
   Calculation,
-  EstimateArea,
   EstimateInput,
   Project,
+  Room,
   Surface,
 } from '../../domain/types';
 import type { SampleContext } from './sampleContext';
@@ -17,23 +16,10 @@ export type SampleCalculations = Record<
   Calculation
 >;
 
-function toEstimateArea(area: Area): EstimateArea {
-  return {
-    areaId: area.id,
-    name: area.name,
-    surface: area.surface,
-    lengthM: fromScaledInteger(area.lengthMm, FRACTION_DIGITS.metres),
-    widthM: fromScaledInteger(area.widthMm, FRACTION_DIGITS.metres),
-    deductionM2: fromScaledInteger(
-      calculateDeductionMm2(area),
-      FRACTION_DIGITS.exactArea,
-    ),
-  };
-}
-
 export function createSampleCalculations(
   { createIdentity, currencyCode, getPriceMinor }: SampleContext,
   { clinic, harbour }: SampleProjects,
+  rooms: readonly Room[],
   areas: readonly Area[],
 ): SampleCalculations {
   function createCalculation(
@@ -47,7 +33,12 @@ export function createSampleCalculations(
         .filter(
           area => area.projectId === project.id && area.surface === surface,
         )
-        .map(toEstimateArea),
+        .map(area =>
+          toEstimateArea(
+            area,
+            rooms.find(({ id }) => id === area.roomId)?.name,
+          ),
+        ),
       tileLengthMm: 600,
       tileWidthMm: 600,
       jointWidthMm: 3,

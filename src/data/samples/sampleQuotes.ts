@@ -1,6 +1,7 @@
 import { sumNetAreaMm2 } from '../../domain/area';
 import { createEstimateQuoteLines } from '../../domain/estimateQuoteLines';
 import { roundAreaToM2 } from '../../domain/numberFormat';
+import { getDefaultValidUntil } from '../../domain/quoteDraft';
 import type {
   Area,
   Project,
@@ -11,8 +12,6 @@ import type {
 import type { SampleCalculations } from './sampleCalculations';
 import type { SampleContext } from './sampleContext';
 import type { SampleProjects } from './sampleProjects';
-
-const VALIDITY_DAY_COUNT = 30;
 
 type SampleServices = Record<'floor' | 'wall' | 'wetRoom' | 'mosaic', Service>;
 
@@ -93,7 +92,7 @@ export function createSampleQuotes(
     taxPct: 20,
     depositPct: 0,
     issueDate: getDate(dayOffset),
-    validUntil: getDate(dayOffset + VALIDITY_DAY_COUNT),
+    validUntil: getDefaultValidUntil(getDate(dayOffset)),
     createdAt: context.getTimestamp(dayOffset),
     ...fields,
   });
@@ -112,7 +111,7 @@ export function createSampleQuotes(
     quantity: 1,
     unit: '',
     unitPriceMinor: getPriceMinor(euros),
-    sourceCalculationId: null,
+    sourceEstimate: null,
   });
   const { utility, bakery, clinic, hall, harbour } = projects;
   const { clinicFloor, harbourWalls, harbourFloors } = calculations;

@@ -1,11 +1,11 @@
 import { createEstimateMaterials } from '../../domain/estimateMaterials';
 import type {
   Calculation,
-  Material,
   MaterialOrder,
   Project,
   Task,
 } from '../../domain/types';
+import type { SourcedMaterial } from '../repositories/materials';
 import type { SampleCalculations } from './sampleCalculations';
 import type { SampleContext } from './sampleContext';
 import type { SampleProjects } from './sampleProjects';
@@ -17,18 +17,18 @@ export function createSampleMaterials(
   { createIdentity, currencyCode, getDate, getPriceMinor }: SampleContext,
   { clinic, harbour, bakery }: SampleProjects,
   { clinicFloor, harbourWalls, harbourFloors }: SampleCalculations,
-): { materials: Material[]; orders: MaterialOrder[] } {
+): { materials: SourcedMaterial[]; orders: MaterialOrder[] } {
   const createMaterials = (
     project: Project,
     calculation: Calculation,
-  ): Material[] =>
+  ): SourcedMaterial[] =>
     createEstimateMaterials(calculation).map(material => ({
       ...createIdentity(),
       ...material,
       projectId: project.id,
     }));
   const createOrder = (
-    material: Material,
+    material: SourcedMaterial,
     [orderDayOffset, expectedDayOffset]: [number, number],
     fields: Partial<MaterialOrder>,
   ): MaterialOrder => ({
@@ -49,7 +49,7 @@ export function createSampleMaterials(
   const harbourMaterials = [harbourWalls, harbourFloors].flatMap(calculation =>
     createMaterials(harbour, calculation),
   );
-  const quarryTile: Material = {
+  const quarryTile: SourcedMaterial = {
     ...createIdentity(),
     projectId: bakery.id,
     name: 'Quarry tile 200 × 200',
@@ -59,6 +59,7 @@ export function createSampleMaterials(
     unitPriceMinor: getPriceMinor(21),
     currencyCode,
     sourceCalculationId: null,
+    sourceEstimate: null,
   };
   return {
     materials: [...clinicMaterials, ...harbourMaterials, quarryTile],

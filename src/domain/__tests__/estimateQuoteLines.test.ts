@@ -42,7 +42,7 @@ test('lists labor, then tile, then grout', () => {
       line.quantity,
       line.unit,
       line.unitPriceMinor,
-      line.sourceCalculationId,
+      line.sourceEstimate.id,
     ]),
   ).toEqual([
     ['Wall tiling', 18.08, 'm²', 4500, 'walls'],

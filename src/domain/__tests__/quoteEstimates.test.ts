@@ -16,9 +16,16 @@ import {
   isEstimateOutdated,
   selectDefaultEstimates,
 } from '../quoteEstimates';
+import { toSourceEstimate } from '../sourceEstimate';
+
+const TWIN_AREA = { ...FLOOR_AREA, id: 'twin' };
 
 function selectLabels(...estimates) {
-  return selectDefaultEstimates(estimates, 'EUR').map(({ label }) => label);
+  const areas = [WALL_AREA, FLOOR_AREA, TWIN_AREA];
+  return selectDefaultEstimates(
+    { ...QUOTE_PROJECT, areas, estimates },
+    'EUR',
+  ).map(({ label }) => label);
 }
 
 function buildTypedEstimate(label: string, lengthM: number) {
@@ -28,7 +35,7 @@ function buildTypedEstimate(label: string, lengthM: number) {
 
 function calculateAreaBeside(estimate) {
   return calculateUnbilledAreaM2({ ...QUOTE_PROJECT, estimates: [estimate] }, [
-    buildQuoteLine({ sourceCalculationId: estimate.id }),
+    buildQuoteLine({ sourceEstimate: toSourceEstimate(estimate) }),
   ]);
 }
 
@@ -42,8 +49,20 @@ describe('selectDefaultEstimates', () => {
   });
 
   test('selects both estimates of two measured areas of equal size', () => {
-    const twin = buildAreaEstimate('Twin', { ...FLOOR_AREA, id: 'twin' });
+    const twin = buildAreaEstimate('Twin', TWIN_AREA);
     expect(selectLabels(FLOOR_ESTIMATE, twin)).toEqual(['Floors', 'Twin']);
+  });
+
+  test('treats an area that was deleted and measured again as a recalculation', () => {
+    const older = buildAreaEstimate('Old', { ...FLOOR_AREA, id: 'deleted' });
+    expect(selectLabels(older, FLOOR_ESTIMATE)).toEqual(['Floors']);
+  });
+
+  test('tells a deleted wall from a floor of equal size', () => {
+    const wall = { ...FLOOR_AREA, id: 'deleted', surface: 'wall' } as const;
+    expect(
+      selectLabels(buildAreaEstimate('Wall', wall), FLOOR_ESTIMATE),
+    ).toEqual(['Wall', 'Floors']);
   });
 
   test('treats a typed area of equal size as a recalculation', () => {

@@ -1,4 +1,5 @@
 import {
+  buildArea,
   buildProject,
   buildService,
   generateTestId,
@@ -38,6 +39,26 @@ describe('planProjectPrefill', () => {
     ).toEqual(ESTIMATED.lines);
   });
 
+  test("keeps a deleted estimate's lines when its project is linked again", () => {
+    const values = { ...ESTIMATED, project: null };
+    const project = { ...QUOTE_PROJECT, estimates: [] };
+    expect(planProjectPrefill(values, project, generateTestId)).toEqual({
+      changes: expect.objectContaining({ areaM2: '', lines: values.lines }),
+      overwrites: {},
+    });
+  });
+
+  test("deducts another project's estimate lines from the area while they stay", () => {
+    const areas = [buildArea({ lengthMm: 10_000, widthMm: 4000 })];
+    const project = { ...buildProject(), areas, estimates: [] };
+    expect(
+      planProjectPrefill(ESTIMATED, project, generateTestId),
+    ).toMatchObject({
+      changes: { areaM2: '6.02' },
+      overwrites: { areaM2: '40.00' },
+    });
+  });
+
   test("removes another project's estimate lines only with consent", () => {
     const project = { ...buildProject(), areas: [], estimates: [] };
     expect(
@@ -69,7 +90,7 @@ describe('planServicePrefill', () => {
 describe('addEstimate', () => {
   test('never lists an estimate twice', () => {
     expect(
-      addEstimate(ESTIMATED, WALL_ESTIMATE, generateTestId).lines,
+      addEstimate(ESTIMATED, WALL_ESTIMATE, [], generateTestId).lines,
     ).toHaveLength(ESTIMATED.lines.length);
   });
 
@@ -78,7 +99,7 @@ describe('addEstimate', () => {
     ['30', '15.90'],
   ])('changes a typed area of %s to %s', (areaM2, expected) => {
     const values = { ...BLANK, project: QUOTE_PROJECT, areaM2 };
-    expect(addEstimate(values, WALL_ESTIMATE, generateTestId).areaM2).toBe(
+    expect(addEstimate(values, WALL_ESTIMATE, [], generateTestId).areaM2).toBe(
       expected,
     );
   });

@@ -5,7 +5,7 @@ import { createMoneyParser, createQuantityParser } from './numberParsers';
 import { parseFields, type FormResult } from './parseFields';
 import { createNameParser, parseShortText } from './textParsers';
 
-export type QuoteLineFields = Omit<QuoteLine, 'id' | 'sourceCalculationId'>;
+export type QuoteLineFields = Omit<QuoteLine, 'id' | 'sourceEstimate'>;
 
 export interface QuoteLineFormValues {
   description: string;

@@ -8,16 +8,16 @@ import { getDefaultValidUntil } from '../quoteDraft';
 import {
   calculateAreaLimitM2,
   calculateUnbilledAreaM2,
-  hasSharedArea,
-  listBilledEstimates,
   selectDefaultEstimates,
   type QuoteProject,
 } from '../quoteEstimates';
+import { isMeasuredArea } from '../sourceEstimate';
 import type {
   Calculation,
   CalendarDate,
   CurrencyCode,
   Service,
+  SourceEstimate,
 } from '../types';
 import { parseQuoteAreaM2 } from './quoteAmountsForm';
 import { formatAreaInput, hasRate, type QuoteFormValues } from './quoteForm';
@@ -64,6 +64,13 @@ function formatUnbilledArea(
     : '';
 }
 
+function isEstimateOf(project: QuoteProject, source: SourceEstimate): boolean {
+  return (
+    project.estimates.some(({ id }) => id === source.id) ||
+    source.areas.some(area => isMeasuredArea(area, project.areas))
+  );
+}
+
 /** A quote that is not priced yet starts from the project's current estimates. */
 export function planProjectPrefill(
   values: QuoteFormValues,
@@ -76,8 +83,10 @@ export function planProjectPrefill(
     areaM2: formatUnbilledArea(values.project, values.lines),
   };
   const keptLines = values.lines.filter(
-    ({ sourceCalculationId: sourceId }) =>
-      sourceId === null || project.estimates.some(({ id }) => id === sourceId),
+    ({ sourceEstimate }) =>
+      !sourceEstimate ||
+      project.id === values.project?.id ||
+      isEstimateOf(project, sourceEstimate),
   );
   const isPriced =
     keptLines.length > 0 ||
@@ -86,17 +95,23 @@ export function planProjectPrefill(
   const lines = isPriced
     ? keptLines
     : createEstimateQuoteLines(
-        selectDefaultEstimates(project.estimates, currencyCode),
+        selectDefaultEstimates(project, currencyCode),
         currencyCode,
         generateId,
       );
+  const hasForeignLines = keptLines.length < values.lines.length;
+  const unconfirmedLines = hasForeignLines ? values.lines : lines;
   const { changes, overwrites } = planPrefill(values, previous, {
     clientName: project.clientName,
-    areaM2: formatUnbilledArea(project, lines),
+    areaM2: formatUnbilledArea(project, unconfirmedLines),
   });
-  return keptLines.length < values.lines.length
-    ? { changes: { ...changes, project }, overwrites: { ...overwrites, lines } }
-    : { changes: { ...changes, project, lines }, overwrites };
+  const areaM2 = formatUnbilledArea(project, lines);
+  return {
+    changes: { ...changes, project, lines: unconfirmedLines },
+    overwrites: hasForeignLines
+      ? { ...overwrites, ...(areaM2 === '' ? {} : { areaM2 }), lines }
+      : overwrites,
+  };
 }
 
 function formatServiceRates(
@@ -153,33 +168,23 @@ export function replaceLines(
   };
 }
 
-/** The billed estimates that must leave the quote before `estimate` joins it. */
-export function listOverlappingEstimates(
-  values: QuoteFormValues,
-  estimate: Calculation,
-): Calculation[] {
-  return listBilledEstimates(values.project, values.lines).filter(billed =>
-    hasSharedArea(billed, estimate),
-  );
-}
-
 function omitEstimateLines(
   lines: readonly DraftQuoteLine[],
-  estimates: readonly Calculation[],
+  estimates: readonly { id: string }[],
 ): DraftQuoteLine[] {
   return lines.filter(
-    line => !estimates.some(({ id }) => id === line.sourceCalculationId),
+    line => !estimates.some(({ id }) => id === line.sourceEstimate?.id),
   );
 }
 
 export function addEstimate(
   values: QuoteFormValues,
   estimate: Calculation,
+  replaced: readonly SourceEstimate[],
   generateId: () => string,
 ): Changes {
-  const replaced = [estimate, ...listOverlappingEstimates(values, estimate)];
   return replaceLines(values, [
-    ...omitEstimateLines(values.lines, replaced),
+    ...omitEstimateLines(values.lines, [estimate, ...replaced]),
     ...createEstimateQuoteLines([estimate], values.currencyCode, generateId),
   ]);
 }

@@ -50,6 +50,13 @@ export interface EstimateResult {
   workingDayCount: number;
 }
 
+/** Copied to an estimate's quote lines and materials, so that they name their areas after it is deleted. */
+export interface SourceEstimate {
+  id: string;
+  label: string;
+  areas: EstimateArea[];
+}
+
 /** A history entry: a snapshot that later changes to areas do not affect. */
 export interface Calculation extends StoredRecord {
   label: string;

@@ -1,3 +1,4 @@
+import type { SourceEstimate } from './calculation';
 import type {
   CalendarDate,
   CurrencyCode,
@@ -21,8 +22,8 @@ export interface QuoteLine {
   unit: string;
   /** Negative for a credit. */
   unitPriceMinor: number;
-  /** The estimate that produced the line, so that it is billed only once. */
-  sourceCalculationId: string | null;
+  /** The estimate that produced the line, so that its areas are billed only once. */
+  sourceEstimate: SourceEstimate | null;
 }
 
 export interface Quote extends StoredRecord {

@@ -38,10 +38,9 @@ function buildArea(pick, overrides = {}) {
   });
 }
 
-function buildQuoteAmounts(pick, tables) {
+function buildQuoteAmounts(pick) {
   const line = records.buildQuoteLine({
     quantity: pick([1, 9.03]),
-    sourceCalculationId: pickLink(pick, tables.calculations),
   });
   return {
     areaM2: pick([0, 12.35]),
@@ -104,11 +103,14 @@ export const USER_OPERATIONS = {
     repository.materials.save(
       records.buildMaterial({ projectId: pick(tables.projects).id }),
     ),
-  addEstimateMaterials: ({ repository, tables, pick }) =>
-    repository.materials.saveFromCalculation(
+  addEstimateMaterials: async ({ repository: { materials }, tables, pick }) => {
+    const ids = [
       pick(tables.calculations).id,
       pick(tables.projects).id,
-    ),
+    ] as const;
+    const overlapping = await materials.listOverlappingEstimates(...ids);
+    await materials.saveFromCalculation(...ids, overlapping);
+  },
   addTask: ({ repository, tables, pick }) =>
     repository.tasks.save(
       records.buildTask({
@@ -136,7 +138,7 @@ export const USER_OPERATIONS = {
   addQuote: ({ repository, tables, pick }) =>
     repository.quotes.save(
       records.buildQuote({
-        ...buildQuoteAmounts(pick, tables),
+        ...buildQuoteAmounts(pick),
         projectId: pickLink(pick, tables.projects),
         serviceId: pickLink(pick, tables.services),
         status: pick(['draft', 'sent']),
@@ -150,7 +152,7 @@ export const USER_OPERATIONS = {
     );
     await repository.quotes.save({
       ...(await repository.quotes.get(id)),
-      ...buildQuoteAmounts(pick, tables),
+      ...buildQuoteAmounts(pick),
       issueDate: pick(DATES),
     });
     return tables.quoteLines.filter(line => line.quoteId === id);

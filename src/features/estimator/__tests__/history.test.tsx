@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildCalculation, buildProject } from '../../../../test/records';
+import {
+  buildCalculation,
+  buildEstimateInput,
+  buildOrder,
+  buildProject,
+} from '../../../../test/records';
 import { createPhone, launchApp, openScreen } from '../../../../test/renderApp';
 import {
   fillFields,
@@ -54,6 +59,28 @@ test('History leads to a quote for the project that was estimated', async () => 
   await openScreen(phone, 'CalculationList', { projectId: project.id });
   await pressButton('Create quote');
   expect(screen.getByRole('heading', { name: 'New quote' })).toBeOnTheScreen();
+});
+
+test('History gives the date only in the group header', async () => {
+  await openScreen(
+    await createPhoneWith(buildCalculation()),
+    'CalculationList',
+  );
+  expect(screen.getByText('12.00 m² · 600 × 300')).toBeOnTheScreen();
+});
+
+test('opening the project returns to the one that the entry was opened from', async () => {
+  const phone = await createPhoneWith(
+    buildCalculation({ projectId: project.id }),
+  );
+  await openScreen(phone, 'ProjectDetail', {
+    projectId: project.id,
+    tab: 'quotes',
+  });
+  await pressButton(/^Bath/);
+  await pressButton(/^Project, /);
+  await pressButton('Back');
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
 
 describe('an entry', () => {
@@ -114,5 +141,54 @@ describe('adding to project materials', () => {
     phone.connection.failNextWrite();
     await pressButton('Add to project materials');
     expect(screen.getByText('Could not save, try again')).toBeOnTheScreen();
+  });
+});
+
+describe('adding a recalculated entry to project materials', () => {
+  const older = buildCalculation({ projectId: project.id });
+  const newer = {
+    ...buildCalculation({ inputs: buildEstimateInput({ wastePct: 25 }) }),
+    projectId: project.id,
+  };
+  let phone;
+
+  async function addNewerEntry(answer: string) {
+    await openScreen(phone, 'CalculationDetail', { calculationId: newer.id });
+    await pressButton('Add to project materials');
+    await pressButton(answer);
+  }
+
+  beforeEach(async () => {
+    phone = await createPhoneWith(older, newer);
+    await phone.repository.materials.saveFromCalculation(older.id, project.id);
+  });
+
+  test('replaces the older rows and keeps their orders', async () => {
+    const [tile] = await listMaterials(phone);
+    await phone.repository.orders.save(
+      buildOrder({ projectId: project.id, materialId: tile.id }),
+    );
+    await addNewerEntry('Replace');
+    expect(await listMaterials(phone)).toMatchObject([
+      { id: tile.id, quantityNeeded: 11, quantityOrdered: 10 },
+      { type: 'grout' },
+    ]);
+  });
+
+  test('replaces the rows of an entry that was deleted', async () => {
+    await phone.repository.calculations.remove(older.id);
+    await addNewerEntry('Replace');
+    expect(await listMaterials(phone)).toHaveLength(2);
+  });
+
+  test('can keep both sets of rows', async () => {
+    await addNewerEntry('Keep both');
+    expect(await listMaterials(phone)).toHaveLength(4);
+  });
+
+  test('changes nothing when cancelled', async () => {
+    const expected = await listMaterials(phone);
+    await addNewerEntry('Cancel');
+    expect(await listMaterials(phone)).toEqual(expected);
   });
 });

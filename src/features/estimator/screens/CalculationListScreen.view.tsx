@@ -89,7 +89,11 @@ export function CalculationListView({
         renderRow={({ heading, calculation }) => (
           <>
             {heading !== null && <GroupHeader title={heading} />}
-            <CalculationRow calculation={calculation} onOpen={onOpen} />
+            <CalculationRow
+              calculation={calculation}
+              isDateHidden
+              onOpen={onOpen}
+            />
           </>
         )}
         onEndReached={onEndReached}

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildService } from '../../../../test/records';
+import { buildCalculation, buildService } from '../../../../test/records';
 import {
   buildAreaEstimate,
   FLOOR_ESTIMATE,
   PROJECT,
+  REFERENCE_QUOTE,
   WALL_AREA,
   WALL_ESTIMATE,
 } from '../../../../test/referenceQuote';
@@ -19,6 +20,7 @@ import {
   createPhoneWithProject,
   expectTotal,
   expectValue,
+  saveQuote,
 } from './quoteActions';
 
 async function openFromProject(...estimates) {
@@ -78,6 +80,52 @@ test('ticking an older estimate of an area replaces the newer one', async () => 
   await toggleCheckbox(/^Walls/);
   await pressButton('Replace');
   expectTotal('€1,329.60');
+});
+
+test.each([
+  ['Replace', '€792.00'],
+  ['Keep both', '€1,584.00'],
+])(
+  'answering %s for a second estimate of one typed size totals %s',
+  async (answer, expected) => {
+    await openFromProject(
+      buildCalculation({ label: 'First', projectId: PROJECT.id }),
+      buildCalculation({ label: 'Second', projectId: PROJECT.id }),
+    );
+    await toggleCheckbox(/^First/);
+    await pressButton(answer);
+    expectTotal(expected);
+  },
+);
+
+describe.each([
+  ['deleted', calculations => calculations.remove(WALL_ESTIMATE.id)],
+  [
+    'unlinked',
+    calculations => calculations.save({ ...WALL_ESTIMATE, projectId: null }),
+  ],
+])('a saved quote whose estimate was %s', (_state, changeEstimate) => {
+  beforeEach(async () => {
+    const phone = await createPhoneWithProject([
+      WALL_ESTIMATE,
+      FLOOR_ESTIMATE,
+      buildAreaEstimate('Newer', WALL_AREA, { laborRateMinor: 4500 }),
+    ]);
+    const quoteId = await saveQuote(phone, REFERENCE_QUOTE);
+    await changeEstimate(phone.repository.calculations);
+    await openScreen(phone, 'QuoteForm', { quoteId });
+  });
+
+  test('replaces its lines with a newer estimate of the area', async () => {
+    await toggleCheckbox(/^Newer/);
+    await pressButton('Replace');
+    expectTotal('€3,237.25');
+  });
+
+  test('leaves its area out of the rates', async () => {
+    await toggleCheckbox(/^Floors/);
+    expectValue('Area', '15.90');
+  });
 });
 
 test('a missing price blocks the save', async () => {

@@ -6,7 +6,6 @@ import { formatMoney } from '../../../domain/numberFormat';
 import {
   hasPricesIn,
   isEstimateOutdated,
-  listBilledEstimates,
   type QuoteProject,
 } from '../../../domain/quoteEstimates';
 import { SampleBadge } from '../../../components/ui/SampleBadge';
@@ -42,7 +41,6 @@ export function EstimatesSection({
   currencyCode,
   onToggle,
 }: EstimatesSectionProps): ReactElement {
-  const billedEstimates = listBilledEstimates(project, lines);
   return (
     <Section title="Estimates">
       {project.estimates.map(estimate => (
@@ -57,7 +55,7 @@ export function EstimatesSection({
           ]
             .filter(Boolean)
             .join(' · ')}
-          value={billedEstimates.includes(estimate)}
+          value={lines.some(line => line.sourceEstimate?.id === estimate.id)}
           onChange={isBilled => onToggle(estimate, isBilled)}
           trailing={estimate.isSample && <SampleBadge />}
         />

@@ -77,8 +77,8 @@ export function QuoteLinesSection({
   }
 
   function saveLine(id: string, fields: QuoteLineFields): void {
-    const sourceCalculationId = openLine?.sourceCalculationId ?? null;
-    const savedLine = { ...fields, id, sourceCalculationId };
+    const sourceEstimate = openLine?.sourceEstimate ?? null;
+    const savedLine = { ...fields, id, sourceEstimate };
     commitLines(
       openLine
         ? lines.map(line => (line === openLine ? savedLine : line))

@@ -6,15 +6,21 @@ import { areAmountsLocked } from '../../../domain/forms/quoteAmountsForm';
 import type { QuoteFormValues } from '../../../domain/forms/quoteForm';
 import {
   addEstimate,
-  listOverlappingEstimates,
   planProjectPrefill,
   planServicePrefill,
   removeEstimate,
   type Prefill,
 } from '../../../domain/forms/quotePrefill';
 import { getProjectName, type ProjectReference } from '../../../domain/project';
+import {
+  formatEstimateLabels,
+  hasSharedArea,
+  listOverlappingEstimates,
+  toSourceEstimate,
+} from '../../../domain/sourceEstimate';
 import type { Calculation, Service } from '../../../domain/types';
 import type { Form } from '../../../hooks/useForm';
+import { useReplacementPrompt } from '../../../hooks/useReplacementPrompt';
 import { readQuoteProject } from '../readQuoteSources';
 
 const FIELD_NOUNS: Record<string, string> = {
@@ -40,6 +46,7 @@ export function useQuotePrefill({
   const { generateId } = useDependencies();
   const { confirm } = useDialogs();
   const showToast = useToast();
+  const promptReplacement = useReplacementPrompt();
 
   async function applyPrefill(
     { changes, overwrites }: Prefill,
@@ -74,18 +81,21 @@ export function useQuotePrefill({
   }
 
   async function billEstimate(estimate: Calculation): Promise<void> {
-    const labels = listOverlappingEstimates(values, estimate).map(
-      ({ label }) => label,
+    const overlapping = listOverlappingEstimates(
+      estimate,
+      values.lines,
+      values.project?.areas ?? [],
     );
-    if (
-      labels.length === 0 ||
-      (await confirm({
-        title: 'Use this estimate instead?',
-        message: `It shares an area with ${labels.join(' and ')}, whose lines would leave the quote so that nothing is billed twice.`,
-        confirmLabel: 'Replace',
-      }))
-    ) {
-      setValues(addEstimate(values, estimate, generateId));
+    const isCertain = overlapping.some(other =>
+      hasSharedArea(other, toSourceEstimate(estimate)),
+    );
+    const replaced = await promptReplacement(overlapping, {
+      title: 'Use this estimate instead?',
+      message: `It ${isCertain ? 'shares an area with' : 'looks like the same work as'} ${formatEstimateLabels(overlapping)}, whose lines would leave the quote so that nothing is billed twice.`,
+      canKeepBoth: !isCertain,
+    });
+    if (replaced) {
+      setValues(addEstimate(values, estimate, replaced, generateId));
     }
   }
 
