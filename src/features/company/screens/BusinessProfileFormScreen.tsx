@@ -8,6 +8,7 @@ import {
 } from '../../../domain/forms/companyForms';
 import type { Deletion } from '../../../hooks/useDeletion';
 import { useFormScreen } from '../../../hooks/useFormScreen';
+import { useInitialFocus } from '../../../hooks/useInitialFocus';
 import { useInitialQuery } from '../../../hooks/useQuery';
 import type { StackScreenProps } from '../../../navigation/types';
 import { BusinessProfileFormView } from './BusinessProfileFormScreen.view';
@@ -30,6 +31,7 @@ function BusinessProfileForm({
     write: ({ company }, profile) => company.saveProfile(profile),
     deletion: initialValues.name ? PROFILE_DELETION : undefined,
   });
+  useInitialFocus(formProps.form, 'name');
   return <BusinessProfileFormView {...formProps} />;
 }
 

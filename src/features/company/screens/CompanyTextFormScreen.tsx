@@ -4,6 +4,7 @@ import { parseCompanyTextForm } from '../../../domain/forms/companyForms';
 import type { CompanyTextKey } from '../../../domain/types';
 import type { Deletion } from '../../../hooks/useDeletion';
 import { useFormScreen } from '../../../hooks/useFormScreen';
+import { useInitialFocus } from '../../../hooks/useInitialFocus';
 import { useInitialQuery } from '../../../hooks/useQuery';
 import type { StackScreenProps } from '../../../navigation/types';
 import { COMPANY_PAGES } from '../companyPages';
@@ -29,6 +30,7 @@ function CompanyTextForm({
     write: ({ company }, fields) => company.saveText(textKey, fields.body),
     deletion: body ? deletion : undefined,
   });
+  useInitialFocus(formProps.form, 'body');
   return <CompanyTextFormView {...formProps} textKey={textKey} />;
 }
 

@@ -6,6 +6,7 @@ import {
 } from '../../../domain/forms/companyForms';
 import type { TeamRole } from '../../../domain/types';
 import { useFormScreen } from '../../../hooks/useFormScreen';
+import { useInitialFocus } from '../../../hooks/useInitialFocus';
 import { useInitialQuery } from '../../../hooks/useQuery';
 import { useRecordId } from '../../../hooks/useRecordId';
 import type { StackScreenProps } from '../../../navigation/types';
@@ -24,6 +25,7 @@ function TeamRoleForm({
     write: ({ company }, fields) => company.roles.save({ ...fields, id }),
     deletion: teamRole && createTeamRoleDeletion(teamRole),
   });
+  useInitialFocus(formProps.form, 'role');
   return <TeamRoleFormView {...formProps} />;
 }
 

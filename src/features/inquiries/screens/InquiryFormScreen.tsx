@@ -8,6 +8,7 @@ import {
   toInquiryFormValues,
 } from '../../../domain/forms/inquiryForm';
 import { useFormScreen } from '../../../hooks/useFormScreen';
+import { useInitialFocus } from '../../../hooks/useInitialFocus';
 import { useInitialQuery } from '../../../hooks/useQuery';
 import { useRecordId } from '../../../hooks/useRecordId';
 import type {
@@ -43,6 +44,7 @@ function InquiryForm({
       inquiries.save({ ...fields, id, status: inquiry?.status ?? 'new' }),
     onSaved: inquiry ? closeEditedInquiry : openSavedInquiry,
   });
+  useInitialFocus(formProps.form, 'name');
   return <InquiryFormView {...formProps} isEditing={inquiry !== undefined} />;
 }
 
