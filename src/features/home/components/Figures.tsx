@@ -38,6 +38,7 @@ export function Figures({
   const fitsOneRow =
     (QUOTE_CARD_WIDTH + 2 * CARD_WIDTH) * fontScale + GAPS_WIDTH <= width &&
     totals.every(total => total.length <= MAX_NARROW_TOTAL_LENGTH);
+  const fitsTwoCards = 2 * CARD_WIDTH * fontScale + GAPS_WIDTH <= width;
   return (
     <View style={styles.figures}>
       <BrandCard dashboard={dashboard} onOpenProjects={onOpenActiveProjects} />
@@ -59,6 +60,7 @@ export function Figures({
           details={describeCount(dashboard.lateOrderCount, 'late')}
           detailColor="danger"
           minWidth={CARD_WIDTH}
+          isWide={!fitsTwoCards}
           onPress={onOpenOrders}
         />
         <FigureCard
@@ -68,6 +70,7 @@ export function Figures({
           details={describeCount(dashboard.overdueTaskCount, 'overdue')}
           detailColor="warning"
           minWidth={CARD_WIDTH}
+          isWide={!fitsTwoCards}
           onPress={onOpenDueTasks}
         />
       </View>
