@@ -8,6 +8,7 @@ import {
 import type {
   CurrencyCode,
   Material,
+  MaterialOrder,
   MaterialSummary,
   MaterialType,
 } from './types';
@@ -19,6 +20,40 @@ export const MATERIAL_TYPE_LABELS: Record<MaterialType, string> = {
   trim: 'Trim',
   other: 'Other',
 };
+
+/** Splits `quantityOrdered` by whether the supplier has the order yet. */
+export interface MaterialSupply extends MaterialSummary {
+  quantityPlanned: number;
+  /** Ordered or delivered. */
+  quantityPlaced: number;
+}
+
+function sumQuantities(orders: readonly MaterialOrder[]): number {
+  const digits = FRACTION_DIGITS.quantity;
+  const scaledSum = orders.reduce(
+    (sum, order) => sum + toScaledInteger(order.quantity, digits),
+    0,
+  );
+  return fromScaledInteger(scaledSum, digits);
+}
+
+export function calculateSupply(
+  material: MaterialSummary,
+  projectOrders: readonly MaterialOrder[],
+): MaterialSupply {
+  const orders = projectOrders.filter(
+    order => order.materialId === material.id && order.status !== 'cancelled',
+  );
+  return {
+    ...material,
+    quantityPlanned: sumQuantities(
+      orders.filter(order => order.status === 'planned'),
+    ),
+    quantityPlaced: sumQuantities(
+      orders.filter(order => order.status !== 'planned'),
+    ),
+  };
+}
 
 /** The quantity that no planned, ordered or delivered order covers. */
 export function calculateShortfall(material: MaterialSummary): number {

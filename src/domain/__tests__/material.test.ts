@@ -1,10 +1,18 @@
-import { buildMaterial, buildMaterialSummary } from '../../../test/records';
+import {
+  buildMaterial,
+  buildMaterialSummary,
+  buildOrder,
+} from '../../../test/records';
 import {
   changeMaterialType,
   parseMaterialForm,
   toMaterialFormValues,
 } from '../forms/materialForm';
-import { calculateShortfall, describeMaterialCosts } from '../material';
+import {
+  calculateShortfall,
+  calculateSupply,
+  describeMaterialCosts,
+} from '../material';
 import { formatQuantity } from '../materialUnit';
 
 test.each([
@@ -30,6 +38,32 @@ test.each([
   [1200, '', '1,200'],
 ])('formatQuantity(%d, %j) is %j', (quantity, unit, expected) => {
   expect(formatQuantity(quantity, unit)).toBe(expected);
+});
+
+describe('calculateSupply', () => {
+  const material = buildMaterialSummary();
+
+  test('separates planned from placed quantities', () => {
+    const orders = [
+      ['planned', 4],
+      ['ordered', 0.1],
+      ['delivered', 0.2],
+      ['cancelled', 9],
+    ].map(([status, quantity]) =>
+      buildOrder({ materialId: material.id, status, quantity }),
+    );
+    expect(calculateSupply(material, orders)).toMatchObject({
+      quantityPlanned: 4,
+      quantityPlaced: 0.3,
+    });
+  });
+
+  test("ignores another material's orders", () => {
+    expect(
+      calculateSupply(material, [buildOrder({ materialId: 'other' })])
+        .quantityPlanned,
+    ).toBe(0);
+  });
 });
 
 describe('describeMaterialCosts', () => {

@@ -53,7 +53,9 @@ test('the shortfall is ordered without typing', async () => {
   await pressButton('Order 6 boxes of Slate');
   await pressButton('Save');
   expect(
-    screen.getByLabelText('Needed 10 boxes, Ordered 10, Delivered 0'),
+    screen.getByLabelText(
+      'Needed 10 boxes, Planned 10, Ordered 0, Delivered 0',
+    ),
   ).toBeOnTheScreen();
 });
 

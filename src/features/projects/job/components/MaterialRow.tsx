@@ -7,6 +7,7 @@ import {
   calculateMaterialCostMinor,
   calculateShortfall,
   MATERIAL_TYPE_LABELS,
+  type MaterialSupply,
 } from '../../../../domain/material';
 import { formatQuantity } from '../../../../domain/materialUnit';
 import {
@@ -14,7 +15,6 @@ import {
   formatNumber,
   formatPrice,
 } from '../../../../domain/numberFormat';
-import type { MaterialSummary } from '../../../../domain/types';
 import { createStylesHook } from '../../../../theme/createStylesHook';
 import { size, spacing } from '../../../../theme/tokens';
 import { SupplyBar } from './SupplyBar';
@@ -22,12 +22,12 @@ import { SupplyBar } from './SupplyBar';
 const MIN_TEXT_WIDTH = 130;
 
 interface MaterialRowProps {
-  material: MaterialSummary;
+  material: MaterialSupply;
   onOpen: (materialId: string) => void;
   onOrderShortfall: (materialId: string) => void;
 }
 
-function describeTypeAndPrice(material: MaterialSummary): string {
+function describeTypeAndPrice(material: MaterialSupply): string {
   const { type, unit, unitPriceMinor, currencyCode } = material;
   const price = formatPrice(unitPriceMinor, currencyCode);
   const perUnit = unitPriceMinor !== null && unit !== '' ? `/${unit}` : '';
@@ -50,7 +50,10 @@ export function MaterialRow({
   const orderLabel = `Order ${formatQuantity(shortfall, unit)}`;
   const figures = [
     { label: 'Needed', value: formatQuantity(material.quantityNeeded, unit) },
-    { label: 'Ordered', value: formatNumber(material.quantityOrdered) },
+    ...(material.quantityPlanned > 0
+      ? [{ label: 'Planned', value: formatNumber(material.quantityPlanned) }]
+      : []),
+    { label: 'Ordered', value: formatNumber(material.quantityPlaced) },
     { label: 'Delivered', value: formatNumber(material.quantityDelivered) },
   ];
   return (

@@ -9,6 +9,8 @@ import {
   noop,
 } from '../../../../../dev/stories/storyProps';
 import { buildMaterialSummary } from '../../../../../test/records';
+import type { MaterialSupply } from '../../../../domain/material';
+import type { MaterialSummary } from '../../../../domain/types';
 import { MaterialsPanelView } from './MaterialsPanel.view';
 
 export default {
@@ -28,21 +30,43 @@ export default {
 
 type Story = StoryObj<typeof MaterialsPanelView>;
 
-export const Typical: Story = { args: { query: createReadyQuery(MATERIALS) } };
+function toSupply(
+  material: MaterialSummary,
+  quantityPlanned = 0,
+): MaterialSupply {
+  const quantityPlaced = material.quantityOrdered - quantityPlanned;
+  return { ...material, quantityPlanned, quantityPlaced };
+}
+
+export const Typical: Story = {
+  args: {
+    query: createReadyQuery(MATERIALS.map(material => toSupply(material))),
+  },
+};
+
+export const Planned: Story = {
+  args: {
+    query: createReadyQuery([
+      toSupply(buildMaterialSummary({ quantityOrdered: 10 }), 10),
+      toSupply(buildMaterialSummary({ quantityOrdered: 7 }), 3),
+    ]),
+  },
+};
 
 export const LongText: Story = {
   args: {
-    query: createReadyQuery([
-      buildMaterialSummary({
-        name: LONG_NAME,
-        quantityNeeded: 999_999.99,
-        quantityOrdered: 400_000,
-        quantityDelivered: 120_000,
-        unitPriceMinor: 999_999_999,
-        isSample: true,
-      }),
-      buildMaterialSummary({ currencyCode: 'JPY' }),
-    ]),
+    query: createReadyQuery(
+      [
+        buildMaterialSummary({
+          name: LONG_NAME,
+          quantityNeeded: 999_999.99,
+          quantityOrdered: 400_000,
+          quantityDelivered: 120_000,
+          unitPriceMinor: 999_999_999,
+        }),
+        buildMaterialSummary({ currencyCode: 'JPY' }),
+      ].map(material => toSupply(material)),
+    ),
   },
 };
 

@@ -1,10 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
+import type { Repository } from '../../../../data/repository';
+import {
+  calculateSupply,
+  type MaterialSupply,
+} from '../../../../domain/material';
 import { useAddEstimateMaterials } from '../../../../hooks/useAddEstimateMaterials';
 import { useQuery } from '../../../../hooks/useQuery';
 import type { StackNavigation } from '../../../../navigation/types';
 import { EstimatePickerSheet } from './EstimatePickerSheet';
 import { MaterialsPanelView } from './MaterialsPanel.view';
+
+async function readSupplies(
+  repository: Repository,
+  projectId: string,
+): Promise<MaterialSupply[]> {
+  const [materials, orders] = await Promise.all([
+    repository.materials.listByProject(projectId),
+    repository.orders.listByProject(projectId),
+  ]);
+  return materials.map(material => calculateSupply(material, orders));
+}
 
 export function MaterialsPanel({
   projectId,
@@ -15,10 +31,7 @@ export function MaterialsPanel({
   const addEstimateMaterials = useAddEstimateMaterials();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const query = useQuery(
-    useCallback(
-      ({ materials }) => materials.listByProject(projectId),
-      [projectId],
-    ),
+    useCallback(repository => readSupplies(repository, projectId), [projectId]),
   );
   return (
     <>

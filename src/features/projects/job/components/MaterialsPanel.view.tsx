@@ -3,14 +3,16 @@ import { QueryBoundary } from '../../../../components/screen/QueryBoundary';
 import { Button } from '../../../../components/ui/Button';
 import { EmptyState } from '../../../../components/ui/EmptyState';
 import { GroupHeader } from '../../../../components/ui/GroupHeader';
-import { describeMaterialCosts } from '../../../../domain/material';
-import type { MaterialSummary } from '../../../../domain/types';
+import {
+  describeMaterialCosts,
+  type MaterialSupply,
+} from '../../../../domain/material';
 import type { QueryState } from '../../../../hooks/useQuery';
 import { MaterialRow } from './MaterialRow';
 import { PanelFooter } from './PanelFooter';
 
 interface MaterialsPanelViewProps {
-  query: QueryState<MaterialSummary[]>;
+  query: QueryState<MaterialSupply[]>;
   onAdd: () => void;
   onAddFromEstimate: () => void;
   onOpen: (materialId: string) => void;

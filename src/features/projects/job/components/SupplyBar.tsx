@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import type { MaterialSummary } from '../../../../domain/types';
+import type { MaterialSupply } from '../../../../domain/material';
 import { createStylesHook } from '../../../../theme/createStylesHook';
 import { radius } from '../../../../theme/tokens';
 
@@ -10,12 +10,12 @@ function toWidth(quantity: number, quantityNeeded: number): DimensionValue {
 
 /** Decorative: the ordered and delivered shares of what a material needs. */
 export function SupplyBar({
-  material: { quantityNeeded, quantityOrdered, quantityDelivered },
+  material: { quantityNeeded, quantityPlaced, quantityDelivered },
 }: {
-  material: MaterialSummary;
+  material: MaterialSupply;
 }): ReactElement {
   const styles = useStyles();
-  const orderedWidth = toWidth(quantityOrdered, quantityNeeded);
+  const orderedWidth = toWidth(quantityPlaced, quantityNeeded);
   const deliveredWidth = toWidth(quantityDelivered, quantityNeeded);
   return (
     <View aria-hidden style={styles.track}>

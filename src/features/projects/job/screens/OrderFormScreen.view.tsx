@@ -12,6 +12,7 @@ import {
   changeOrderMaterial,
   type OrderFormValues,
 } from '../../../../domain/forms/orderForm';
+import { calculateShortfall } from '../../../../domain/material';
 import { formatQuantity } from '../../../../domain/materialUnit';
 import { formatNumber } from '../../../../domain/numberFormat';
 import type { CalendarDate, MaterialSummary } from '../../../../domain/types';
@@ -31,7 +32,7 @@ function toMaterialOption(material: MaterialSummary): Option<string> {
   return {
     value: material.id,
     label: material.name,
-    description: `Needed ${needed} · Ordered ${formatNumber(material.quantityOrdered)}`,
+    description: `Needed ${needed} · Left to order ${formatNumber(calculateShortfall(material))}`,
   };
 }
 
