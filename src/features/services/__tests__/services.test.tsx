@@ -34,6 +34,23 @@ describe('the service form', () => {
     ).toBeOnTheScreen();
   });
 
+  test("starts a quote with the service's rates", async () => {
+    await openServices(buildService());
+    await pressButton(/^Floor tiling/);
+    await pressButton('Create quote');
+    expect(screen.getByLabelText('Labor rate')).toHaveDisplayValue('30.00');
+    expect(
+      screen.getByRole('heading', { name: 'New quote' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('offers no quote while it has unsaved edits', async () => {
+    await openServices(buildService());
+    await pressButton(/^Floor tiling/);
+    await fillFields({ 'Labor rate': '40' });
+    expect(screen.queryByRole('button', { name: 'Create quote' })).toBeNull();
+  });
+
   test('deactivates a service', async () => {
     await openServices(buildService({ name: 'Regrouting' }));
     await pressButton(/^Regrouting/);

@@ -24,7 +24,7 @@ const values = toServiceFormValues(buildService(), 'EUR');
 export const New: Story = { args: createFormProps(emptyValues) };
 
 export const Typical: Story = {
-  args: { ...createFormProps(values), onDelete: noop },
+  args: { ...createFormProps(values), onDelete: noop, onCreateQuote: noop },
 };
 
 export const LongText: Story = {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RecordBoundary } from '../../../components/screen/RecordBoundary';
 import { useSettings } from '../../../contexts/SettingsContext';
@@ -9,7 +10,10 @@ import type { Service } from '../../../domain/types';
 import { useFormScreen } from '../../../hooks/useFormScreen';
 import { useInitialQuery } from '../../../hooks/useQuery';
 import { useRecordId } from '../../../hooks/useRecordId';
-import type { StackScreenProps } from '../../../navigation/types';
+import type {
+  StackNavigation,
+  StackScreenProps,
+} from '../../../navigation/types';
 import { ServiceFormView } from './ServiceFormScreen.view';
 
 function ServiceForm({
@@ -17,6 +21,7 @@ function ServiceForm({
 }: {
   service: Service | undefined;
 }): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
   const id = useRecordId(service?.id);
   const { settings } = useSettings();
   const formProps = useFormScreen({
@@ -29,7 +34,18 @@ function ServiceForm({
       write: ({ services }) => services.remove(id),
     },
   });
-  return <ServiceFormView {...formProps} />;
+  // A quote copies the saved rates, which unsaved edits would contradict.
+  const canCreateQuote = service?.isActive && !formProps.form.isDirty;
+  return (
+    <ServiceFormView
+      {...formProps}
+      onCreateQuote={
+        canCreateQuote
+          ? () => navigation.replace('QuoteForm', { serviceId: id })
+          : undefined
+      }
+    />
+  );
 }
 
 export function ServiceFormScreen({

@@ -4,14 +4,20 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { MoneyField } from '../../../components/form/MoneyField';
 import { TextField } from '../../../components/form/TextField';
 import { CheckRow } from '../../../components/ui/CheckRow';
+import { MenuRow } from '../../../components/ui/MenuRow';
 import { Section } from '../../../components/ui/Section';
 import type { ServiceFormValues } from '../../../domain/forms/serviceForm';
 import type { FormViewProps } from '../../../hooks/useFormScreen';
 
+interface ServiceFormViewProps extends FormViewProps<ServiceFormValues> {
+  onCreateQuote?: () => void;
+}
+
 export function ServiceFormView({
   form,
+  onCreateQuote,
   ...screen
-}: FormViewProps<ServiceFormValues>): ReactElement {
+}: ServiceFormViewProps): ReactElement {
   const { currencyCode } = form.values;
   return (
     <FormScreen
@@ -49,6 +55,15 @@ export function ServiceFormView({
           {...form.getFieldProps('isActive')}
         />
       </Section>
+      {onCreateQuote && (
+        <Section isList>
+          <MenuRow
+            icon="file-document-outline"
+            label="Create quote"
+            onPress={onCreateQuote}
+          />
+        </Section>
+      )}
     </FormScreen>
   );
 }
