@@ -1,42 +1,62 @@
-import { memo, useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import {
+  memo,
+  useMemo,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TileSizeFields } from '../../../components/form/TileSizeFields';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
-import type { OptionGroupProps } from '../../../components/ui/option';
 import { Text } from '../../../components/ui/Text';
 import {
   applyCommonSize,
-  findCommonSize,
   isTileSelected,
   toTileValues,
 } from '../../../domain/forms/estimateTileFields';
 import { formatMoney, formatNumber } from '../../../domain/numberFormat';
-import { COMMON_TILE_SIZES, formatTileSize } from '../../../domain/tileSizes';
+import { formatTileSize, type CommonTileSize } from '../../../domain/tileSizes';
 import type { CurrencyCode, RecentTile } from '../../../domain/types';
+import { spacing } from '../../../theme/tokens';
 import { useStableCallback } from '../hooks/useStableCallback';
-import type { SectionProps } from './memoizeSection';
-
-const SIZE_OPTIONS = COMMON_TILE_SIZES.map(size => ({
-  value: formatTileSize(size),
-  label: formatTileSize(size),
-}));
+import { memoizeSection, type SectionProps } from './memoizeSection';
 
 export interface RecentTileProps extends SectionProps {
   recentTiles: readonly RecentTile[];
 }
 
-/** Memoized, so that a keystroke renders the chips only when it changes the selected one. */
-const CaptionedChips = memo(function UnmemoizedChips(
-  props: OptionGroupProps<string>,
-) {
+interface SizeFieldsProps extends SectionProps {
+  onSelectSize: (size: CommonTileSize) => void;
+}
+
+function CaptionedGroup({
+  caption,
+  children,
+}: PropsWithChildren<{ caption: string }>): ReactElement {
   return (
     <View>
       <Text aria-hidden variant="caption" color="muted">
-        {props.label}
+        {caption}
       </Text>
-      <ChipGroup {...props} />
+      <View style={styles.content}>{children}</View>
     </View>
   );
-});
+}
+
+// Memoized, so that typing a box price or a name renders no chip.
+const MemoizedChipGroup = memo(ChipGroup<string>);
+
+const MemoizedSizeFields = memoizeSection(
+  ['tileLengthMm', 'tileWidthMm'],
+  function UnmemoizedSizeFields({ form, onSelectSize }: SizeFieldsProps) {
+    return (
+      <TileSizeFields
+        lengthField={form.getFieldProps('tileLengthMm')}
+        widthField={form.getFieldProps('tileWidthMm')}
+        onSelectSize={onSelectSize}
+      />
+    );
+  },
+);
 
 function describeRecentTile(
   tile: RecentTile,
@@ -72,31 +92,26 @@ export function RecentTileChips({
     }
   });
   return (
-    <CaptionedChips
-      label="Recent tiles"
-      options={options}
-      value={selectedIndex < 0 ? null : String(selectedIndex)}
-      onChange={selectTile}
-    />
+    <CaptionedGroup caption="Recent tiles">
+      <MemoizedChipGroup
+        label="Recent tiles"
+        options={options}
+        value={selectedIndex < 0 ? null : String(selectedIndex)}
+        onChange={selectTile}
+      />
+    </CaptionedGroup>
   );
 }
 
-export function CommonSizeChips({ form }: SectionProps): ReactElement {
-  const selectedSize = findCommonSize(form.values);
-  const selectSize = useStableCallback((label: string) => {
-    const size = COMMON_TILE_SIZES.find(
-      candidate => formatTileSize(candidate) === label,
-    );
-    if (size) {
-      form.setValues(applyCommonSize(form.values, size));
-    }
-  });
+export function CommonSizeFields({ form }: SectionProps): ReactElement {
+  const selectSize = useStableCallback((size: CommonTileSize) =>
+    form.setValues(applyCommonSize(form.values, size)),
+  );
   return (
-    <CaptionedChips
-      label="Common sizes"
-      options={SIZE_OPTIONS}
-      value={selectedSize ? formatTileSize(selectedSize) : null}
-      onChange={selectSize}
-    />
+    <CaptionedGroup caption="Common sizes">
+      <MemoizedSizeFields form={form} onSelectSize={selectSize} />
+    </CaptionedGroup>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: spacing.m } });

@@ -13,7 +13,7 @@ import {
 } from '../../../domain/forms/estimateTileFields';
 import { memoizeSection, type SectionProps } from './memoizeSection';
 import {
-  CommonSizeChips,
+  CommonSizeFields,
   RecentTileChips,
   type RecentTileProps,
 } from './TileChips';
@@ -64,19 +64,7 @@ const TileFields = memoizeSection(
         {recentTiles.length > 0 && (
           <RecentTileChips form={form} recentTiles={recentTiles} />
         )}
-        <CommonSizeChips form={form} />
-        <FieldRow>
-          <NumberField
-            label="Tile length"
-            unit="mm"
-            {...form.getFieldProps('tileLengthMm')}
-          />
-          <NumberField
-            label="Tile width"
-            unit="mm"
-            {...form.getFieldProps('tileWidthMm')}
-          />
-        </FieldRow>
+        <CommonSizeFields form={form} />
         <FieldRow>
           <NumberField
             label="Box coverage"
