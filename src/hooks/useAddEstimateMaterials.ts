@@ -33,7 +33,7 @@ export function useAddEstimateMaterials(): (
   ): Promise<SourceEstimate[] | null> =>
     promptReplacement(overlapping, {
       title: 'Replace the earlier materials?',
-      message: `The project has materials from ${formatEstimateLabels(overlapping)}, which looks like the same work. Replacing them keeps their orders, so nothing is ordered twice.`,
+      message: `The project has materials from ${formatEstimateLabels(overlapping)}, which looks like the same work. Replacing them keeps their orders, so nothing is ordered twice. If the tile has changed, check those orders.`,
       canKeepBoth: true,
     });
 

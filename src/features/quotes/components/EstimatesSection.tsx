@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { CheckRow } from '../../../components/ui/CheckRow';
+import { SampleBadge } from '../../../components/ui/SampleBadge';
 import { Section } from '../../../components/ui/Section';
 import { formatEstimateArea } from '../../../domain/estimateText';
 import { formatMoney } from '../../../domain/numberFormat';
@@ -8,7 +9,7 @@ import {
   isEstimateOutdated,
   type QuoteProject,
 } from '../../../domain/quoteEstimates';
-import { SampleBadge } from '../../../components/ui/SampleBadge';
+import { formatTileSize } from '../../../domain/tileSizes';
 import type {
   Calculation,
   CurrencyCode,
@@ -49,6 +50,7 @@ export function EstimatesSection({
           label={estimate.label}
           description={[
             formatEstimateArea(estimate.inputs.areas),
+            formatTileSize(estimate.inputs),
             describeCost(estimate, currencyCode),
             isEstimateOutdated(estimate, project.areas) &&
               'Measurements changed since',

@@ -29,14 +29,11 @@ function DocumentHeading({
 }: QuoteDocumentCardProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const textStyle = [styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }];
   return (
     <View style={styles.heading}>
       <View style={styles.row}>
-        <Text
-          role="heading"
-          variant="heading"
-          style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
-        >
+        <Text role="heading" variant="heading" style={textStyle}>
           {document.clientName}
         </Text>
         <View style={styles.badges}>
@@ -56,7 +53,7 @@ function DocumentHeading({
           >
             {label}
           </Text>
-          <Text variant="meta" style={styles.factValue}>
+          <Text variant="meta" style={textStyle}>
             {value}
           </Text>
         </View>
@@ -158,8 +155,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   texts: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   amount: { flexShrink: 1 },
   badges: { flexDirection: 'row', gap: spacing.xs },
-  fact: { flexDirection: 'row', gap: spacing.s },
-  factValue: { flex: 1, minWidth: 0 },
+  fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.s },
   items: {
     gap: spacing.m,
     paddingVertical: spacing.m,
