@@ -159,6 +159,17 @@ describe('from Toolkit', () => {
     });
   });
 
+  test('saves a typed room to a project created on the way', async () => {
+    const { repository } = await planTypedRoom();
+    await pressButton('Save to project');
+    await pressButton('New project');
+    await fillFields({ 'Client name': 'Ann' });
+    await pressButton('Save');
+    await pressButton('Save');
+    const { rows } = await repository.projects.list({ search: 'Ann' });
+    expect(await repository.layouts.listByProject(rows[0].id)).toHaveLength(1);
+  });
+
   test('adds no area when its layout cannot be written', async () => {
     const { repository, connection } = await planTypedRoom();
     await chooseNewAreaProject();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { TextField } from '../../../components/form/TextField';
 import { FormSheet } from '../../../components/modals/FormSheet';
 import { ProjectField } from '../../../components/records/ProjectField';
@@ -8,14 +8,17 @@ import {
   type NewAreaTarget,
   type NewAreaValues,
 } from '../../../domain/forms/layoutForm';
+import type { ProjectReference } from '../../../domain/project';
+import type { Project, RecordInput } from '../../../domain/types';
 import { useRecordId } from '../../../hooks/useRecordId';
 import type { SaveStatus } from '../../../hooks/useSave';
+import { NewProjectSheet } from './NewProjectSheet';
 
 interface NewAreaSheetProps {
   name: string;
   saveStatus: SaveStatus;
   onSave: (areaId: string, target: NewAreaTarget) => void;
-  onCreateProject: () => void;
+  onSaveProject: (project: RecordInput<Project>, onSaved: () => void) => void;
   onClose: () => void;
 }
 
@@ -24,14 +27,31 @@ export function NewAreaSheet({
   name,
   saveStatus,
   onSave,
-  onCreateProject,
+  onSaveProject,
   onClose,
 }: NewAreaSheetProps): ReactElement {
   const areaId = useRecordId();
+  const [isCreatingProject, setIsCreatingProject] = useState(false);
+  const [newProject, setNewProject] = useState<ProjectReference | null>(null);
+
+  if (isCreatingProject) {
+    return (
+      <NewProjectSheet
+        saveStatus={saveStatus}
+        onSave={project =>
+          onSaveProject(project, () => {
+            setNewProject(project);
+            setIsCreatingProject(false);
+          })
+        }
+        onClose={() => setIsCreatingProject(false)}
+      />
+    );
+  }
   return (
     <FormSheet<NewAreaValues, NewAreaTarget>
       title="Save as a new area"
-      initialValues={{ project: null, name }}
+      initialValues={{ project: newProject, name }}
       parse={parseNewAreaForm}
       submitLabel="Save"
       saveStatus={saveStatus}
@@ -41,7 +61,7 @@ export function NewAreaSheet({
         <Button
           variant="secondary"
           label="New project"
-          onPress={onCreateProject}
+          onPress={() => setIsCreatingProject(true)}
         />
       }
       renderFields={form => (

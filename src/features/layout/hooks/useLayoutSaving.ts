@@ -6,6 +6,7 @@ import type { NewAreaTarget } from '../../../domain/forms/layoutForm';
 import type { PlannedArea, PlannedDraft } from '../../../domain/layout';
 import type {
   LayoutSettings,
+  Project,
   RecordInput,
   SavedLayout,
 } from '../../../domain/types';
@@ -15,6 +16,7 @@ import { useStageOffer } from '../../../hooks/useStageOffer';
 interface LayoutSaving {
   status: SaveStatus;
   saveLayout: (areaId: string, settings: LayoutSettings) => void;
+  saveProject: (project: RecordInput<Project>, onSaved: () => void) => void;
   saveNewArea: (
     draft: PlannedDraft,
     areaId: string,
@@ -64,6 +66,8 @@ export function useLayoutSaving(): LayoutSaving {
         ({ layouts }) => layouts.save(createLayout(areaId, settings)),
         () => showToast('Layout saved'),
       ),
+    saveProject: (project, onSaved) =>
+      void save(({ projects }) => projects.save(project), onSaved),
     saveNewArea({ area, settings }, areaId, target, onSaved) {
       void save(
         repository =>

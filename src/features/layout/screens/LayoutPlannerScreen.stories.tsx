@@ -19,6 +19,7 @@ import {
 } from '../../../domain/layout';
 import type { Area, LayoutSettings } from '../../../domain/types';
 import { NewAreaSheet } from '../components/NewAreaSheet';
+import { NewProjectSheet } from '../components/NewProjectSheet';
 import { SizesSheet } from '../components/SizesSheet';
 import {
   LayoutPlannerView,
@@ -206,11 +207,17 @@ export const NewArea: Story = {
   render: () => (
     <NewAreaSheet
       name=""
+      onSaveProject={noop}
       saveStatus="idle"
       onSave={noop}
-      onCreateProject={noop}
       onClose={noop}
     />
+  ),
+};
+
+export const NewProject: Story = {
+  render: () => (
+    <NewProjectSheet saveStatus="idle" onSave={noop} onClose={noop} />
   ),
 };
 

@@ -132,16 +132,13 @@ function Planner({
         <NewAreaSheet
           name={area.name}
           saveStatus={saving.status}
+          onSaveProject={saving.saveProject}
           onSave={(areaId, target) =>
             saving.saveNewArea(draft, areaId, target, () => {
               closeSheet();
               planner.linkArea(areaId);
             })
           }
-          onCreateProject={() => {
-            closeSheet();
-            navigation.push('ProjectForm');
-          }}
           onClose={closeSheet}
         />
       )}

@@ -9,6 +9,7 @@ import {
   describeCounts,
   listLayoutAdvice,
   moveOrigin,
+  type AreaLayout,
   type AreaLayoutResult,
   type LayoutAdvice,
   type LayoutDraft,
@@ -45,6 +46,18 @@ export interface LayoutPlannerViewProps {
   onSave: () => void;
   onRemove: () => void;
   onBack: () => void;
+}
+
+function listAdvice(
+  layout: AreaLayout,
+  { draft: { area, settings }, boxShortage }: LayoutPlannerViewProps,
+): LayoutAdvice[] {
+  const advice = listLayoutAdvice(
+    layout,
+    area.deductionMm2,
+    settings.originMode,
+  );
+  return boxShortage ? [...advice, boxShortage] : advice;
 }
 
 function PlanError({
@@ -92,15 +105,7 @@ function AreaActions({
 }
 
 export function LayoutPlannerView(props: LayoutPlannerViewProps): ReactElement {
-  const {
-    draft,
-    result,
-    isSearching,
-    boxShortage,
-    areaTitles,
-    isMoving,
-    onChange,
-  } = props;
+  const { draft, result, isSearching, areaTitles, isMoving, onChange } = props;
   const { area, settings } = draft;
   const [isDragging, setIsDragging] = useState(false);
   const layout = result.ok ? result.value : null;
@@ -154,24 +159,17 @@ export function LayoutPlannerView(props: LayoutPlannerViewProps): ReactElement {
           onChange={index => props.onSelectIndex(Number(index))}
         />
       )}
-      <ScrollView scrollEnabled={!isDragging}>
+      <ScrollView
+        // The area is edited from the end of the page. A new key returns to its new drawing.
+        key={JSON.stringify([area.lengthMm, area.widthMm, area.cutouts])}
+        scrollEnabled={!isDragging}
+      >
         <SummaryRow draft={draft} onEditSizes={props.onEditSizes} />
         {layout && (
           <>
             <PlanSection
               settings={settings}
-              advice={
-                isSearching
-                  ? []
-                  : [
-                      ...listLayoutAdvice(
-                        layout,
-                        area.deductionMm2,
-                        settings.originMode,
-                      ),
-                      ...(boxShortage ? [boxShortage] : []),
-                    ]
-              }
+              advice={isSearching ? [] : listAdvice(layout, props)}
               isMoving={isMoving}
               onChange={onChange}
               onStartMoving={() => props.onMovingChange(true)}
