@@ -112,7 +112,7 @@ describe('saving', () => {
     await fillTypedRoom();
     await calculateAndSave();
     await pressButton('Back');
-    expect(screen.getByRole('tab', { name: 'Toolkit' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Toolkit')).toBeOnTheScreen();
   });
 
   test('keeps the label when the write fails', async () => {

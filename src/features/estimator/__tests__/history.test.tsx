@@ -80,7 +80,7 @@ test('opening the project returns to the one that the entry was opened from', as
   await pressButton(/^Bath/);
   await pressButton(/^Project, /);
   await pressButton('Back');
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Home')).toBeOnTheScreen();
 });
 
 describe('an entry', () => {

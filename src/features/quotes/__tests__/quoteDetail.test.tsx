@@ -159,5 +159,5 @@ test('opening the project returns to the one that the quote was opened from', as
   await pressButton(/Q-2027-001/);
   await pressButton(/^Project, /);
   await pressButton('Back');
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Home')).toBeOnTheScreen();
 });
