@@ -2,6 +2,7 @@ import { selectPrintedProfile } from './businessProfile';
 import { formatDate } from './calendarDate';
 import { formatQuantity } from './materialUnit';
 import type { SupplierOrders } from './order';
+import { isolateText } from './textDirection';
 import type { BusinessProfile, MaterialOrder, WithProjectName } from './types';
 
 type NamedOrder = WithProjectName<MaterialOrder>;
@@ -16,8 +17,8 @@ export interface OrderMessage {
 function formatOrder(order: NamedOrder): string {
   const date = order.expectedDate && `by ${formatDate(order.expectedDate)}`;
   return [
-    `- ${order.materialName}: ${formatQuantity(order.quantity, order.unit)}`,
-    `  ${[`For ${order.projectName}`, date].filter(Boolean).join(', ')}`,
+    `- ${isolateText(order.materialName)}: ${formatQuantity(order.quantity, isolateText(order.unit))}`,
+    `  ${[`For ${isolateText(order.projectName)}`, date].filter(Boolean).join(', ')}`,
   ].join('\n');
 }
 

@@ -133,7 +133,7 @@ export const ALL_WRITES = {
   'materials.remove': ['material'],
   'tasks.setDone': ['task', true],
   'tasks.remove': ['task'],
-  'orders.markOrdered': [['order']],
+  'orders.markOrdered': [['order'], '2027-01-13'],
   'orders.setStatus': ['order', 'ordered'],
   'orders.remove': ['order'],
   'services.remove': ['service'],

@@ -112,6 +112,18 @@ async function mergeMaterial(
   await deleteRows(transaction, MATERIALS.name, whereEquals('id', id));
 }
 
+/** A placed order keeps the name that the supplier was given. */
+function renamePlannedOrders(
+  transaction: Transaction,
+  projectId: string,
+): Promise<void> {
+  return transaction.execute(
+    `UPDATE orders SET materialName = (SELECT name FROM materials WHERE id = orders.materialId)
+     WHERE status = 'planned' AND materialId IN (SELECT id FROM materials WHERE projectId = ?)`,
+    [projectId],
+  );
+}
+
 export function createMaterialRepository(
   context: RepositoryContext,
 ): MaterialRepository {
@@ -120,6 +132,11 @@ export function createMaterialRepository(
     ...createRecordRepository(context, MATERIALS),
     get: createRecordRepository(context, MATERIAL_SUMMARIES).get,
     listByProject: createListByProject(context, MATERIAL_SUMMARIES),
+    save: input =>
+      database.write(async transaction => {
+        await saveInputs(transaction, MATERIALS, [input], getNow());
+        await renamePlannedOrders(transaction, input.projectId);
+      }),
     saveFromCalculation: (calculationId, projectId, replaced = []) =>
       database.write(async transaction => {
         const calculation = await requireRecord(
@@ -151,6 +168,7 @@ export function createMaterialRepository(
             await mergeMaterial(transaction, row.id, successor?.id ?? null);
           }
         }
+        await renamePlannedOrders(transaction, projectId);
         if (calculation.projectId === null) {
           await updateColumns(transaction, CALCULATIONS.name, calculationId, {
             projectId,

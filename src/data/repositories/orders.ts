@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '../../domain/searchText';
 import type {
+  CalendarDate,
   MaterialOrder,
   OrderStatus,
   WithProjectName,
@@ -52,8 +53,8 @@ export interface OrderRepository extends ProjectChildRepository<MaterialOrder> {
   ): Promise<WithProjectName<MaterialOrder>[]>;
   /** The user's newest orders across projects, newest first, for suggesting suppliers. */
   listRecent(): Promise<MaterialOrder[]>;
-  /** Moves those of `ids` that are planned to ordered. */
-  markOrdered(ids: readonly string[]): Promise<void>;
+  /** Moves those of `ids` that are planned to ordered, dated `today` or their earlier expected date. */
+  markOrdered(ids: readonly string[], today: CalendarDate): Promise<void>;
   setStatus(id: string, status: OrderStatus): Promise<void>;
 }
 
@@ -95,12 +96,13 @@ export function createOrderRepository(
           { orderBy: 'sequence DESC', limit: RECENT_ORDER_COUNT },
         ),
       ),
-    markOrdered: ids =>
+    markOrdered: (ids, today) =>
       database.write(async transaction => {
-        for (const batch of splitIntoBatches(ids, 1)) {
+        for (const batch of splitIntoBatches(ids, 2)) {
           await transaction.execute(
-            `UPDATE orders SET status = 'ordered' WHERE status = 'planned' AND ${whereIn('id', batch).sql}`,
-            batch,
+            `UPDATE orders SET status = 'ordered', orderDate = MIN(?, ${EXPECTED_DATE_NULLS_LAST})
+             WHERE status = 'planned' AND ${whereIn('id', batch).sql}`,
+            [today, ...batch],
           );
         }
       }),

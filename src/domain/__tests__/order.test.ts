@@ -137,3 +137,13 @@ describe('createOrderMessage', () => {
     ).not.toContain('Grout');
   });
 });
+
+test('a right-to-left name is isolated from its quantity', () => {
+  const order = {
+    ...buildOrder({ materialName: 'אריח', quantity: 6, unit: 'box' }),
+    projectName: 'Hall',
+  };
+  expect(
+    createOrderMessage({ supplier: 'Northside', orders: [order] }, null).text,
+  ).toContain('- \u2068אריח\u2069: 6 boxes');
+});

@@ -96,6 +96,45 @@ describe('tasks', () => {
 });
 
 describe('orders', () => {
+  test.each([
+    [null, '2027-01-20'],
+    ['2027-01-15', '2027-01-15'],
+  ])(
+    'an order expected on %s is marked ordered on %s',
+    async (expectedDate, orderDate) => {
+      const { repository, projectId } = await openWithProject();
+      const order = buildOrder({ projectId, status: 'planned', expectedDate });
+      await repository.orders.save(order);
+      await repository.orders.markOrdered([order.id], '2027-01-20');
+      expect(await repository.orders.get(order.id)).toMatchObject({
+        orderDate,
+      });
+    },
+  );
+
+  test.each([
+    ['planned', 'Slate'],
+    ['ordered', 'Marble'],
+  ])(
+    'after its material is renamed, an order that is %s names %s',
+    async (status, materialName) => {
+      const { repository, projectId } = await openWithProject();
+      const material = buildMaterial({ projectId, name: 'Marble' });
+      const order = buildOrder({
+        projectId,
+        materialId: material.id,
+        materialName: 'Marble',
+        status,
+      });
+      await repository.materials.save(material);
+      await repository.orders.save(order);
+      await repository.materials.save({ ...material, name: 'Slate' });
+      expect(await repository.orders.get(order.id)).toMatchObject({
+        materialName,
+      });
+    },
+  );
+
   test('marks only planned orders as ordered', async () => {
     const { repository, projectId } = await openWithProject();
     const orders = ['planned', 'cancelled'].map(status =>
@@ -104,7 +143,10 @@ describe('orders', () => {
     for (const order of orders) {
       await repository.orders.save(order);
     }
-    await repository.orders.markOrdered(orders.map(order => order.id));
+    await repository.orders.markOrdered(
+      orders.map(order => order.id),
+      RECORD_DATE,
+    );
     expect(await repository.orders.listByProject(projectId)).toMatchObject([
       { status: 'ordered' },
       { status: 'cancelled' },

@@ -3,6 +3,7 @@ import { ShareSheet } from '../../../../components/modals/ShareSheet';
 import { useDialogs } from '../../../../contexts/DialogContext';
 import { useRepository } from '../../../../contexts/RepositoryContext';
 import { useToast } from '../../../../contexts/ToastContext';
+import { useToday } from '../../../../contexts/TodayContext';
 import { formatCount } from '../../../../domain/numberFormat';
 import {
   createOrderMessage,
@@ -21,6 +22,7 @@ export function useOrderSharing(projectId?: string): OrderSharing {
   const repository = useRepository();
   const { confirm } = useDialogs();
   const showToast = useToast();
+  const today = useToday();
   const runAction = useAction();
   const [message, setMessage] = useState<OrderMessage | null>(null);
 
@@ -46,7 +48,7 @@ export function useOrderSharing(projectId?: string): OrderSharing {
       }))
     ) {
       await runAction(
-        ({ orders }) => orders.markOrdered(orderIds),
+        ({ orders }) => orders.markOrdered(orderIds, today),
         () => showToast('Marked as ordered'),
       );
     }
