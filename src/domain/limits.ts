@@ -4,5 +4,7 @@ export const LIMITS = {
   amountMinor: 999_999_999,
   quantity: 1_000_000,
   quoteLineCount: 200,
+  /** The layout search grows with the square of this count. */
+  cutoutCount: 20,
   roomLengthM: 100,
 } as const;

@@ -12,6 +12,7 @@ import {
   findDefaultPosition,
   getDefaultSize,
 } from '../cutoutDefaults';
+import { LIMITS } from '../limits';
 import { formatMetres } from '../numberFormat';
 import type { Cutout, CutoutKind } from '../types';
 import { allowBlank, createLengthParser } from './numberParsers';
@@ -142,6 +143,11 @@ function getFitErrors(
   cutout: Cutout,
   area: AreaDraft,
 ): FieldErrors<CutoutFormValues> {
+  if (area.cutouts.length >= LIMITS.cutoutCount) {
+    return {
+      length: `An area takes at most ${LIMITS.cutoutCount} cutouts. Add the rest to its deduction, or split the area`,
+    };
+  }
   const boundsErrors = getBoundsErrors(cutout, area);
   if (Object.keys(boundsErrors).length > 0) {
     return boundsErrors;

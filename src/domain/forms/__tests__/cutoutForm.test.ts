@@ -133,3 +133,12 @@ describe('the rules', () => {
     );
   });
 });
+
+test('a cutout past the limit is refused with the limit named', () => {
+  const cutouts = Array.from({ length: 20 }, (_, index) =>
+    buildCutout({ xMm: index * 100, lengthMm: 50, widthMm: 50 }),
+  );
+  expect(parseNewCutout('window', { ...wall, cutouts }).errors.length).toMatch(
+    /^An area takes at most 20 cutouts/,
+  );
+});
