@@ -2,16 +2,20 @@ import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { SqlConnection } from '../../src/data/SqlConnection';
 import { createSqlJsConnection } from '../sqlJsConnection';
-
-const FILE_NAME = 'tilewright.db';
+import { DATABASE_FILE_NAME } from './databaseFileName';
 
 /** SQLite as WebAssembly, persisted in the browser's private file system. */
 export async function openBrowserDatabase(): Promise<SqlConnection> {
+  const start = performance.now();
   const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
   const directory = await navigator.storage.getDirectory();
-  const fileHandle = await directory.getFileHandle(FILE_NAME, { create: true });
+  const fileHandle = await directory.getFileHandle(DATABASE_FILE_NAME, {
+    create: true,
+  });
   const file = await fileHandle.getFile();
   const database = new Database(new Uint8Array(await file.arrayBuffer()));
+  // The benchmark reports this separately, because a phone does not load the whole file.
+  performance.measure('load-database', { start });
   const connection = createSqlJsConnection(database);
 
   return {
