@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '../src/components/ui/Touchable';
 
 /** Longer than any animation, and shorter than a toast. */
 const SETTLE_MS = 400;
@@ -15,7 +16,7 @@ export async function pressButton(name: string | RegExp, role = 'button') {
   await settleApp();
 }
 
-export const selectTab = (name: string | RegExp) => pressButton(name, 'tab');
+export const selectTab = (name: string | RegExp) => pressButton(name, TAB_ROLE);
 
 /** A chip, a segment or a row of an option sheet. */
 export const selectOption = (name: string | RegExp) =>

@@ -1,6 +1,7 @@
 import type { FormResult } from '../../src/domain/forms/parseFields';
 import type { Form } from '../../src/hooks/useForm';
 import type { FormViewProps } from '../../src/hooks/useFormScreen';
+import type { ListFilter } from '../../src/hooks/useListFilter';
 import type { QueryState } from '../../src/hooks/useQuery';
 
 export const STORY_TODAY = '2027-01-12';
@@ -21,6 +22,13 @@ export const ERROR_QUERY = { status: 'error', retry: noop } as const;
 
 export function createReadyQuery<Data>(data: Data): QueryState<Data> {
   return { status: 'ready', data };
+}
+
+export function createListFilter<const Filter = never>(
+  search: string = '',
+  value?: Filter,
+): Omit<ListFilter<Filter>, 'onChange'> & { onChange: () => void } {
+  return { search, value, onSearchChange: noop, onChange: noop, onClear: noop };
 }
 
 type Parse<Values> = (values: Values) => FormResult<unknown, Values>;

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { Keyboard } from 'react-native';
 import type { Form } from './useForm';
 
 /** Saves a tap where typing is the only sensible first step. */
@@ -7,7 +8,12 @@ export function useInitialFocus<Values>(
   name: keyof Values | undefined,
 ): void {
   const focusField = useEffectEvent(() => {
-    if (name !== undefined && form.values[name] === '') {
+    // A KeyboardAvoidingView that mounts under an open keyboard gets no event for it.
+    if (
+      name !== undefined &&
+      form.values[name] === '' &&
+      !Keyboard.isVisible()
+    ) {
       form.focusField(name);
     }
   });

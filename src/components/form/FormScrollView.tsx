@@ -42,7 +42,8 @@ export function FormScrollView({
     view.measureLayout(content.current, (_left, top, _width, height) => {
       const { offset, height: viewportHeight } = viewport.current;
       const offsetShowingBottom = top + height + MARGIN - viewportHeight;
-      const offsetShowingTop = top - MARGIN;
+      const offsetShowingTop =
+        top - Math.min(MARGIN, Math.max(0, viewportHeight - height));
       const y = Math.min(
         Math.max(offset, offsetShowingBottom),
         offsetShowingTop,
@@ -66,6 +67,7 @@ export function FormScrollView({
     <ScrollView
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
+      onContentSizeChange={scrollToActiveView}
       scrollEventThrottle={32}
       onScroll={event => {
         viewport.current.offset = event.nativeEvent.contentOffset.y;

@@ -1,4 +1,10 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Option, OptionGroupProps } from './option';
 
@@ -27,21 +33,21 @@ export function HorizontalScroller<Value extends string>({
   const scrollView = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value | null, number>());
 
-  function scrollToOption(optionValue: Value | null): void {
-    const offset = offsets.current.get(optionValue);
+  const scrollToSelection = useCallback(() => {
+    const offset = offsets.current.get(value);
     if (offset !== undefined) {
       scrollView.current?.scrollTo({ x: Math.max(0, offset - LEADING_MARGIN) });
     }
-  }
+  }, [value]);
 
   function recordOffset(optionValue: Value, offset: number): void {
     offsets.current.set(optionValue, offset);
     if (optionValue === value) {
-      scrollToOption(value);
+      scrollToSelection();
     }
   }
 
-  useEffect(() => scrollToOption(value), [value]);
+  useEffect(scrollToSelection, [scrollToSelection]);
 
   return (
     <View role={role} aria-label={label}>

@@ -1,7 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { size } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+
+// iOS has no tab trait, and would read a tab as plain text.
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TouchableProps {
   /** The accessible name. It replaces the text of `children` for a screen reader. */
@@ -25,14 +34,17 @@ export function Touchable({
   style,
   children,
 }: TouchableProps): ReactElement {
+  const { colors } = useTheme();
   const selection =
     role === 'tab'
       ? { 'aria-selected': isSelected }
       : { 'aria-checked': isSelected };
   return (
     <TouchableRipple
-      borderless
-      role={role}
+      rippleColor={colors.pressed}
+      underlayColor={colors.pressed}
+      background={{ color: colors.pressed, foreground: true }}
+      role={role === 'tab' ? TAB_ROLE : role}
       aria-label={label}
       {...selection}
       disabled={isDisabled}
@@ -49,5 +61,6 @@ const styles = StyleSheet.create({
     minHeight: size.touchTarget,
     minWidth: size.touchTarget,
     justifyContent: 'center',
+    overflow: 'hidden',
   },
 });

@@ -53,7 +53,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   content: { paddingHorizontal: spacing.xs },
   grow: { flexGrow: 1 },
-  tab: { paddingHorizontal: spacing.s },
+  tab: { paddingHorizontal: 6 },
   underline: {
     position: 'absolute',
     left: 0,

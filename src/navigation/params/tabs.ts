@@ -3,8 +3,8 @@ import type { ProjectStage, QuoteStatus } from '../../domain/types';
 /** A list's filter is a route parameter, so that Home can open the records behind a figure. */
 export type TabParams = {
   Home: undefined;
-  Projects: { stage?: ProjectStage | 'active' } | undefined;
-  Quotes: { status?: QuoteStatus | 'pending' } | undefined;
+  Projects: { filter?: ProjectStage | 'active' } | undefined;
+  Quotes: { filter?: QuoteStatus | 'pending' } | undefined;
   Toolkit: undefined;
   More: undefined;
 };

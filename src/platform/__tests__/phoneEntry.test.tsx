@@ -31,7 +31,7 @@ test('saves a project to SQLite through index.js', async () => {
   await userEvent.press(
     await screen.findByRole('button', { name: 'Start empty' }),
   );
-  await userEvent.press(await screen.findByRole('tab', { name: 'Projects' }));
+  await userEvent.press(await screen.findByLabelText('Projects'));
   await userEvent.press(
     await screen.findByRole('button', { name: 'New project' }),
   );

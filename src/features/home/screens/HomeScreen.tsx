@@ -20,13 +20,13 @@ export function HomeScreen({
   return (
     <HomeView
       query={mapQuery(query, dashboard => ({ ...dashboard, dueTasks }))}
-      onOpenProjects={stage => navigation.navigate('Projects', { stage })}
+      onOpenProjects={filter => navigation.navigate('Projects', { filter })}
       onOpenProject={projectId =>
         navigation.navigate('ProjectDetail', { projectId })
       }
       onCreateProject={() => navigation.navigate('ProjectForm')}
       onOpenPendingQuotes={() =>
-        navigation.navigate('Quotes', { status: 'pending' })
+        navigation.navigate('Quotes', { filter: 'pending' })
       }
       onOpenOrders={() => navigation.navigate('OpenOrderList')}
       onOpenDueTasks={() => navigation.navigate('DueTaskList')}

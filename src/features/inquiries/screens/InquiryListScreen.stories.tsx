@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import {
+  createListFilter,
   createReadyQuery,
   ERROR_QUERY,
   LOADING_QUERY,
@@ -13,11 +14,8 @@ import { InquiryListView } from './InquiryListScreen.view';
 export default {
   component: InquiryListView,
   args: {
-    counts: null,
-    search: '',
-    statusFilter: 'all',
-    onSearchChange: noop,
-    onStatusFilterChange: noop,
+    countsQuery: LOADING_QUERY,
+    filter: createListFilter(),
     onEndReached: noop,
     onOpen: noop,
     onCreate: noop,
@@ -29,7 +27,7 @@ type Story = StoryObj<typeof InquiryListView>;
 
 export const Typical: Story = {
   args: {
-    counts: { new: 2, handled: 1 },
+    countsQuery: createReadyQuery({ new: 2, handled: 1 }),
     query: createReadyQuery([
       buildInquiry(),
       buildInquiry({
@@ -51,7 +49,7 @@ export const Typical: Story = {
 
 export const LongText: Story = {
   args: {
-    counts: { new: 1250, handled: 18_750 },
+    countsQuery: createReadyQuery({ new: 1250, handled: 18_750 }),
     query: createReadyQuery([
       buildInquiry({ name: LONG_NAME, message: LONG_TEXT }),
     ]),
@@ -59,13 +57,16 @@ export const LongText: Story = {
 };
 
 export const Empty: Story = {
-  args: { counts: { new: 0, handled: 0 }, query: createReadyQuery([]) },
+  args: {
+    countsQuery: createReadyQuery({ new: 0, handled: 0 }),
+    query: createReadyQuery([]),
+  },
 };
 
 export const NoMatches: Story = {
   args: {
-    counts: { new: 2, handled: 1 },
-    search: 'terrace',
+    countsQuery: createReadyQuery({ new: 2, handled: 1 }),
+    filter: createListFilter('terrace'),
     query: createReadyQuery([]),
   },
 };

@@ -1,38 +1,30 @@
-import { useCallback, useState, type ReactElement } from 'react';
-import type { Inquiry } from '../../../domain/types';
+import { useCallback, type ReactElement } from 'react';
+import type { Inquiry, InquiryStatus } from '../../../domain/types';
+import { useListFilter } from '../../../hooks/useListFilter';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useQuery, type Read } from '../../../hooks/useQuery';
 import type { StackScreenProps } from '../../../navigation/types';
-import {
-  InquiryListView,
-  type StatusCounts,
-  type StatusFilter,
-} from './InquiryListScreen.view';
+import { InquiryListView } from './InquiryListScreen.view';
 
-const readStatusCounts: Read<StatusCounts> = ({ inquiries }) =>
+const readCounts: Read<Record<InquiryStatus, number>> = ({ inquiries }) =>
   inquiries.countByStatus();
 
 export function InquiryListScreen({
   navigation,
 }: StackScreenProps<'InquiryList'>): ReactElement {
-  const [search, setSearch] = useState('');
-  const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
-  const status = statusFilter === 'all' ? undefined : statusFilter;
+  const filter = useListFilter<InquiryStatus>();
+  const { search, value: status } = filter;
   const pagedQuery = usePagedQuery<Inquiry>(
     useCallback(
       ({ inquiries }, page) => inquiries.list({ search, status, ...page }),
       [search, status],
     ),
   );
-  const countQuery = useQuery(readStatusCounts);
   return (
     <InquiryListView
       {...pagedQuery}
-      counts={countQuery.status === 'ready' ? countQuery.data : null}
-      search={search}
-      statusFilter={statusFilter}
-      onSearchChange={setSearch}
-      onStatusFilterChange={setStatusFilter}
+      countsQuery={useQuery(readCounts)}
+      filter={filter}
       onOpen={inquiryId => navigation.navigate('InquiryDetail', { inquiryId })}
       onCreate={() => navigation.navigate('InquiryForm')}
       onBack={navigation.goBack}

@@ -14,7 +14,7 @@ async function launchFreshInstall(locale = 'en-IE') {
 }
 
 function expectHome() {
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(screen.getByLabelText('Home')).toBeSelected();
 }
 
 test.each([

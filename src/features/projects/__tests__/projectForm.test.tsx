@@ -21,7 +21,7 @@ test('a new project opens its detail', async () => {
 test('going back from a new project skips its form', async () => {
   await saveNewProject();
   await pressButton('Back');
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Home')).toBeOnTheScreen();
 });
 
 test('an earlier start date clears the error of the target date', async () => {

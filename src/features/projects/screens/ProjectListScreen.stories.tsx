@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import {
+  createListFilter,
   createReadyQuery,
   ERROR_QUERY,
   LOADING_QUERY,
@@ -22,17 +23,14 @@ const NO_COUNTS = {
 export default {
   component: ProjectListView,
   args: {
-    stageCounts: {
+    countsQuery: createReadyQuery({
       ...NO_COUNTS,
       site_review: 1,
       quoted: 1,
       in_progress: 1,
       completed: 1,
-    },
-    search: '',
-    filter: 'all',
-    onSearchChange: noop,
-    onFilterChange: noop,
+    }),
+    filter: createListFilter(),
     onEndReached: noop,
     onOpen: noop,
     onCreate: noop,
@@ -72,7 +70,11 @@ export const Typical: Story = {
 
 export const LongText: Story = {
   args: {
-    stageCounts: { ...NO_COUNTS, site_review: 40, completed: 19_960 },
+    countsQuery: createReadyQuery({
+      ...NO_COUNTS,
+      site_review: 40,
+      completed: 19_960,
+    }),
     query: createReadyQuery([
       buildProjectSummary({
         title: LONG_NAME,
@@ -85,17 +87,23 @@ export const LongText: Story = {
 };
 
 export const Empty: Story = {
-  args: { query: createReadyQuery([]), stageCounts: NO_COUNTS },
+  args: {
+    query: createReadyQuery([]),
+    countsQuery: createReadyQuery(NO_COUNTS),
+  },
 };
 
 export const NoMatches: Story = {
-  args: { query: createReadyQuery([]), search: 'Lighthouse', filter: 'quoted' },
+  args: {
+    query: createReadyQuery([]),
+    filter: createListFilter('Lighthouse', 'quoted'),
+  },
 };
 
 export const Loading: Story = {
-  args: { query: LOADING_QUERY, stageCounts: null },
+  args: { query: LOADING_QUERY, countsQuery: LOADING_QUERY },
 };
 
 export const ReadError: Story = {
-  args: { query: ERROR_QUERY, stageCounts: null },
+  args: { query: ERROR_QUERY, countsQuery: LOADING_QUERY },
 };

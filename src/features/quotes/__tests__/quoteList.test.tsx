@@ -39,7 +39,7 @@ test('filters by a status, which shows its count', async () => {
 test('the pending route parameter lists draft and sent quotes', async () => {
   await openScreen(await createPhoneWithQuotes(), 'Tabs', {
     screen: 'Quotes',
-    params: { status: 'pending' },
+    params: { filter: 'pending' },
   });
   expect(listClients()).toEqual(['Mill Bakery', 'Corner Café']);
 });

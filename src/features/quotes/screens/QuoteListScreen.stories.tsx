@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-native-web-vite';
 import {
+  createListFilter,
   createReadyQuery,
   ERROR_QUERY,
   LOADING_QUERY,
@@ -14,11 +15,8 @@ const counts = { draft: 1, sent: 1, accepted: 1, declined: 1, expired: 1 };
 export default {
   component: QuoteListView,
   args: {
-    counts,
-    search: '',
-    status: 'all',
-    onSearchChange: noop,
-    onStatusChange: noop,
+    countsQuery: createReadyQuery(counts),
+    filter: createListFilter(),
     onEndReached: noop,
     onOpen: noop,
     onCreate: noop,
@@ -55,7 +53,7 @@ export const Typical: Story = {
 
 export const LongText: Story = {
   args: {
-    counts: { ...counts, accepted: 18_250 },
+    countsQuery: createReadyQuery({ ...counts, accepted: 18_250 }),
     query: createReadyQuery([
       buildQuoteSummary({
         clientName: LONG_NAME,
@@ -69,15 +67,28 @@ export const LongText: Story = {
 
 export const Empty: Story = {
   args: {
-    counts: { draft: 0, sent: 0, accepted: 0, declined: 0, expired: 0 },
+    countsQuery: createReadyQuery({
+      draft: 0,
+      sent: 0,
+      accepted: 0,
+      declined: 0,
+      expired: 0,
+    }),
     query: createReadyQuery([]),
   },
 };
 
 export const NoMatches: Story = {
-  args: { search: 'Quay', status: 'pending', query: createReadyQuery([]) },
+  args: {
+    filter: createListFilter('Quay', 'pending'),
+    query: createReadyQuery([]),
+  },
 };
 
-export const Loading: Story = { args: { counts: null, query: LOADING_QUERY } };
+export const Loading: Story = {
+  args: { countsQuery: LOADING_QUERY, query: LOADING_QUERY },
+};
 
-export const ReadError: Story = { args: { counts: null, query: ERROR_QUERY } };
+export const ReadError: Story = {
+  args: { countsQuery: LOADING_QUERY, query: ERROR_QUERY },
+};

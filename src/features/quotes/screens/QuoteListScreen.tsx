@@ -1,5 +1,6 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import type { QuoteStatus, QuoteSummary } from '../../../domain/types';
+import { useListFilter } from '../../../hooks/useListFilter';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useQuery, type Read } from '../../../hooks/useQuery';
 import type { TabScreenProps } from '../../../navigation/types';
@@ -12,9 +13,8 @@ export function QuoteListScreen({
   navigation,
   route,
 }: TabScreenProps<'Quotes'>): ReactElement {
-  const status = route.params?.status;
-  const [search, setSearch] = useState('');
-  const countsQuery = useQuery(readCounts);
+  const filter = useListFilter(route.params);
+  const { search, value: status } = filter;
   const pagedQuery = usePagedQuery<QuoteSummary>(
     useCallback(
       ({ quotes }, page) => quotes.list({ search, status, ...page }),
@@ -24,13 +24,8 @@ export function QuoteListScreen({
   return (
     <QuoteListView
       {...pagedQuery}
-      counts={countsQuery.status === 'ready' ? countsQuery.data : null}
-      search={search}
-      status={status ?? 'all'}
-      onSearchChange={setSearch}
-      onStatusChange={filter =>
-        navigation.setParams({ status: filter === 'all' ? undefined : filter })
-      }
+      countsQuery={useQuery(readCounts)}
+      filter={filter}
       onOpen={quoteId => navigation.navigate('QuoteDetail', { quoteId })}
       onCreate={() => navigation.navigate('QuoteForm')}
     />

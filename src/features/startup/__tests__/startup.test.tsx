@@ -24,7 +24,7 @@ function expectHeading(name) {
 }
 
 function expectHome() {
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(screen.getByLabelText('Home')).toBeSelected();
 }
 
 function setSchemaVersion({ connection }, version) {
@@ -101,7 +101,7 @@ describe('a database that the system emptied', () => {
   test('is announced instead of Home', async () => {
     await launchWithEmptiedDatabase();
     expectHeading(TITLE);
-    expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
+    expect(screen.queryByLabelText('Home')).toBeNull();
   });
 
   test('is announced again until acknowledged', async () => {
