@@ -17,15 +17,18 @@ export async function openBrowserDatabase(): Promise<SqlConnection> {
   // The benchmark reports this separately, because a phone does not load the whole file.
   performance.measure('load-database', { start });
   const connection = createSqlJsConnection(database);
+  let hasUnsavedChanges = false;
 
   return {
     async execute(sql, parameters) {
       const rows = await connection.execute(sql, parameters);
+      hasUnsavedChanges ||= /^(INSERT|UPDATE|DELETE|CREATE|ALTER)/.test(sql);
       // export() reopens the database, which would abort an open transaction.
-      if (sql === 'COMMIT') {
+      if (sql === 'COMMIT' && hasUnsavedChanges) {
         const stream = await fileHandle.createWritable();
         await stream.write(new Uint8Array(database.export()));
         await stream.close();
+        hasUnsavedChanges = false;
       }
       return rows;
     },

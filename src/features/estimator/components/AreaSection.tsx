@@ -13,7 +13,8 @@ import { parseAreaSize } from '../../../domain/forms/areaForm';
 import { formatArea } from '../../../domain/numberFormat';
 import type { AreaSelection } from '../hooks/useAreaSelection';
 import { AreaChecklist } from './AreaChecklist';
-import { memoizeSection, type SectionProps } from './memoizeSection';
+import { memoizeSection } from '../../../components/form/memoizeSection';
+import type { SectionProps } from './SectionProps';
 
 const SOURCE_OPTIONS = [
   { value: 'typed', label: 'Type sizes' },

@@ -4,7 +4,8 @@ import { MoneyField } from '../../../components/form/MoneyField';
 import { NumberField } from '../../../components/form/NumberField';
 import { CheckRow } from '../../../components/ui/CheckRow';
 import { Section } from '../../../components/ui/Section';
-import { memoizeSection, type SectionProps } from './memoizeSection';
+import { memoizeSection } from '../../../components/form/memoizeSection';
+import type { SectionProps } from './SectionProps';
 
 function AdhesiveFields({ form }: SectionProps): ReactElement {
   return (

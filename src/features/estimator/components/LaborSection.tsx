@@ -4,7 +4,8 @@ import { MoneyField } from '../../../components/form/MoneyField';
 import { NumberField } from '../../../components/form/NumberField';
 import { Section } from '../../../components/ui/Section';
 import { Text } from '../../../components/ui/Text';
-import { memoizeSection, type SectionProps } from './memoizeSection';
+import { memoizeSection } from '../../../components/form/memoizeSection';
+import type { SectionProps } from './SectionProps';
 
 export interface LaborSectionProps extends SectionProps {
   /** The label of the history entry that supplied the initial rates. */

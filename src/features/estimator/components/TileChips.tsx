@@ -17,8 +17,9 @@ import { formatMoney, formatNumber } from '../../../domain/numberFormat';
 import { formatTileSize, type CommonTileSize } from '../../../domain/tileSizes';
 import type { CurrencyCode, RecentTile } from '../../../domain/types';
 import { spacing } from '../../../theme/tokens';
-import { useStableCallback } from '../hooks/useStableCallback';
-import { memoizeSection, type SectionProps } from './memoizeSection';
+import { useStableCallback } from '../../../hooks/useStableCallback';
+import { memoizeSection } from '../../../components/form/memoizeSection';
+import type { SectionProps } from './SectionProps';
 
 export interface RecentTileProps extends SectionProps {
   recentTiles: readonly RecentTile[];

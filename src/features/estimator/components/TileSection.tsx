@@ -11,7 +11,8 @@ import {
   describeCopiedValues,
   findCommonSize,
 } from '../../../domain/forms/estimateTileFields';
-import { memoizeSection, type SectionProps } from './memoizeSection';
+import { memoizeSection } from '../../../components/form/memoizeSection';
+import type { SectionProps } from './SectionProps';
 import {
   CommonSizeFields,
   RecentTileChips,

@@ -1,6 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FieldFrame } from '../../../components/form/FieldFrame';
+import { memoizeSection } from '../../../components/form/memoizeSection';
 import { Button } from '../../../components/ui/Button';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Section } from '../../../components/ui/Section';
@@ -57,7 +58,7 @@ function UnmemoizedLineRow({
 /** Memoized, so that a keystroke in the form renders no line. */
 const LineRow = memo(UnmemoizedLineRow);
 
-export function QuoteLinesSection({
+function UnmemoizedLinesSection({
   form,
 }: {
   form: Form<QuoteFormValues>;
@@ -132,6 +133,11 @@ export function QuoteLinesSection({
     </Section>
   );
 }
+
+export const QuoteLinesSection = memoizeSection(
+  ['project', 'areaM2', 'laborRateMinor', 'lines', 'storedStatus'],
+  UnmemoizedLinesSection,
+);
 
 const styles = StyleSheet.create({
   footer: { gap: spacing.m, padding: spacing.l, paddingTop: 0 },

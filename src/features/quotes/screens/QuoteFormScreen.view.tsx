@@ -1,34 +1,27 @@
 import type { ReactElement } from 'react';
-import { DateField } from '../../../components/form/DateField';
-import { FieldRow } from '../../../components/form/FieldRow';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { ProjectField } from '../../../components/records/ProjectField';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
-import { toOptions } from '../../../components/ui/option';
 import { Section } from '../../../components/ui/Section';
-import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { ValueRow } from '../../../components/ui/ValueRow';
 import {
   areAmountsLocked,
   parseQuoteAmounts,
   type ParsedQuoteAmounts,
 } from '../../../domain/forms/quoteAmountsForm';
-import {
-  listSelectableStatuses,
-  type QuoteFormValues,
-} from '../../../domain/forms/quoteForm';
-import { changeIssueDate } from '../../../domain/forms/quotePrefill';
+import type { QuoteFormValues } from '../../../domain/forms/quoteForm';
 import { formatCount, formatMoney } from '../../../domain/numberFormat';
 import type { ProjectReference } from '../../../domain/project';
-import { QUOTE_STATUS_LABELS } from '../../../domain/quoteStatus';
-import type { Calculation, QuoteStatus } from '../../../domain/types';
+import type { Calculation } from '../../../domain/types';
 import type { FormViewProps } from '../../../hooks/useFormScreen';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { EstimatesSection } from '../components/EstimatesSection';
 import { QuoteLinesSection } from '../components/QuoteLinesSection';
 import { RatesSection } from '../components/RatesSection';
 import type { ServiceFieldProps } from '../components/ServiceField';
+import { StatusSection } from '../components/StatusSection';
 import { TotalsSection } from '../components/TotalsSection';
 
 interface QuoteFormViewProps
@@ -63,41 +56,10 @@ function LiveTotal({ values, priced }: LiveTotalProps): ReactElement {
   );
 }
 
-function StatusSection({ form, onRevert }: QuoteFormViewProps): ReactElement {
-  const { values } = form;
-  const statuses = listSelectableStatuses(values.storedStatus);
-
-  function changeStatus(status: QuoteStatus): void {
-    if (areAmountsLocked(values) && status === 'draft') {
-      onRevert();
-    } else {
-      form.setValues({ status });
-    }
-  }
-
-  return (
-    <Section title="Status and dates">
-      <SegmentedControl
-        label="Status"
-        options={toOptions(statuses, QUOTE_STATUS_LABELS)}
-        value={values.status}
-        onChange={changeStatus}
-      />
-      <FieldRow>
-        <DateField
-          label="Issue date"
-          {...form.getFieldProps('issueDate')}
-          onChange={date => form.setValues(changeIssueDate(values, date))}
-        />
-        <DateField label="Valid until" {...form.getFieldProps('validUntil')} />
-      </FieldRow>
-    </Section>
-  );
-}
-
 export function QuoteFormView(props: QuoteFormViewProps): ReactElement {
   const { form } = props;
   const { project, lines, currencyCode } = form.values;
+  const onRevert = useStableCallback(props.onRevert);
   const isLocked = areAmountsLocked(form.values);
   const result = parseQuoteAmounts(form.values);
   const priced = result.ok ? result.value : null;
@@ -119,7 +81,7 @@ export function QuoteFormView(props: QuoteFormViewProps): ReactElement {
           <Button
             variant="secondary"
             label="Revert to draft"
-            onPress={props.onRevert}
+            onPress={onRevert}
           />
         </Section>
       )}
@@ -142,7 +104,7 @@ export function QuoteFormView(props: QuoteFormViewProps): ReactElement {
       <RatesSection {...props} />
       <QuoteLinesSection form={form} />
       <TotalsSection form={form} priced={priced} />
-      <StatusSection {...props} />
+      <StatusSection form={form} onRevert={onRevert} />
     </FormScreen>
   );
 }

@@ -1,15 +1,10 @@
 import { memo, type FunctionComponent, type NamedExoticComponent } from 'react';
-import type { EstimateFormValues } from '../../../domain/forms/estimateFormValues';
-import type { Form } from '../../../hooks/useForm';
-
-export interface SectionProps {
-  form: Form<EstimateFormValues>;
-}
+import type { Form } from '../../hooks/useForm';
 
 /** Makes a keystroke render one section. `fieldNames` must list every value that it reads. */
-export function memoizeSection<Props extends SectionProps>(
-  fieldNames: readonly (keyof EstimateFormValues)[],
-  Component: FunctionComponent<Props>,
+export function memoizeSection<Values, Props extends { form: Form<Values> }>(
+  fieldNames: readonly (keyof Values)[],
+  Component: FunctionComponent<Props & { form: Form<Values> }>,
 ): NamedExoticComponent<Props> {
   return memo(
     Component,
