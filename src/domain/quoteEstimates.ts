@@ -27,7 +27,7 @@ export function hasPricesIn(
   );
 }
 
-/** The newest estimate of each area, unless it holds only quantities. */
+/** The newest estimate of each area, unless it holds only quantities or its measurements are outdated. */
 export function selectDefaultEstimates(
   { estimates, areas }: QuoteProject,
   currencyCode: CurrencyCode,
@@ -46,7 +46,11 @@ export function selectDefaultEstimates(
           : [estimate, ...newer],
       [],
     )
-    .filter(estimate => hasPricesIn(estimate, currencyCode));
+    .filter(
+      estimate =>
+        hasPricesIn(estimate, currencyCode) &&
+        !isEstimateOutdated(estimate, areas),
+    );
 }
 
 /** The measured area that no estimate in `lines` covers. */
@@ -80,16 +84,18 @@ export function calculateAreaLimitM2(
     : null;
 }
 
-/** Whether one of the estimate's areas was resized after the estimate was saved. */
+/** Whether one of the estimate's areas was resized or deleted after the estimate was saved. */
 export function isEstimateOutdated(
   estimate: Calculation,
   areas: readonly Area[],
 ): boolean {
-  return estimate.inputs.areas.some(snapshot =>
-    areas.some(
-      area =>
-        area.id === snapshot.areaId &&
-        calculateNetAreaMm2(area) !== calculateEstimateAreaMm2([snapshot]),
-    ),
+  return estimate.inputs.areas.some(
+    snapshot =>
+      snapshot.areaId !== undefined &&
+      !areas.some(
+        area =>
+          area.id === snapshot.areaId &&
+          calculateNetAreaMm2(area) === calculateEstimateAreaMm2([snapshot]),
+      ),
   );
 }

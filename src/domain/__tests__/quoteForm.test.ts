@@ -31,6 +31,28 @@ describe('parseQuoteForm', () => {
     expect(parseChanges({}, quote)).toEqual({ ok: true, value: fields });
   });
 
+  test('refuses an area without a rate beside a line', () => {
+    const changes = {
+      laborRateMinor: '',
+      materialRateMinor: '',
+      lines: [buildQuoteLine()],
+    };
+    expect(parseChanges(changes).errors).toEqual({
+      laborRateMinor: 'Enter a rate, or clear the area',
+    });
+  });
+
+  test('accepts a saved area that exceeds the current measurements', () => {
+    expect(parseChanges({}, { ...REFERENCE_QUOTE, areaM2: 4 }).ok).toBe(true);
+  });
+
+  test('refuses a saved area once an added estimate covers it', () => {
+    const quote = { ...REFERENCE_QUOTE, areaM2: 4, lines: [] };
+    expect(
+      parseChanges({ lines: REFERENCE_QUOTE.lines }, quote).errors,
+    ).toHaveProperty('areaM2');
+  });
+
   test('replaces a blank tax label with the default', () => {
     expect(parseChanges({ taxLabel: ' ' }).value.taxLabel).toBe('Tax');
   });

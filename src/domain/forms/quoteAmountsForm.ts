@@ -8,7 +8,8 @@ import {
   type QuoteAmounts,
   type QuoteTotals,
 } from '../quoteTotals';
-import type { CurrencyCode, QuoteStatus } from '../types';
+import { listSourceEstimates } from '../sourceEstimate';
+import type { CurrencyCode, Quote, QuoteStatus } from '../types';
 import {
   allowBlank,
   createMoneyParser,
@@ -30,6 +31,7 @@ export interface QuoteAmountValues {
   currencyCode: CurrencyCode;
   /** Null for a new quote. */
   storedStatus: QuoteStatus | null;
+  storedQuote: Pick<Quote, 'areaM2' | 'lines'> | null;
 }
 
 export interface ParsedQuoteAmounts {
@@ -48,11 +50,24 @@ export function areAmountsLocked(values: QuoteAmountValues): boolean {
   return values.storedStatus === 'accepted';
 }
 
+/** A saved area stays valid after the project is measured again, until another estimate is added. */
+function getAreaLimitM2({
+  project,
+  lines,
+  storedQuote,
+}: QuoteAmountValues): number | null {
+  const limitM2 = calculateAreaLimitM2(project, lines);
+  if (limitM2 === null || !storedQuote) {
+    return limitM2;
+  }
+  const storedIds = listSourceEstimates(storedQuote.lines).map(({ id }) => id);
+  return listSourceEstimates(lines).every(({ id }) => storedIds.includes(id))
+    ? Math.max(limitM2, storedQuote.areaM2)
+    : limitM2;
+}
+
 function createAreaParser(values: QuoteAmountValues): FieldParser<number> {
-  // A locked area cannot be corrected, so it must not block the other fields.
-  const limitM2 = areAmountsLocked(values)
-    ? null
-    : calculateAreaLimitM2(values.project, values.lines);
+  const limitM2 = getAreaLimitM2(values);
   return text => {
     const result = parseQuoteAreaM2(text);
     if (!result.ok || limitM2 === null || result.value <= limitM2) {

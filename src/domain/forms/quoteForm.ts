@@ -66,6 +66,7 @@ export function createQuoteFormValues(
     validUntil: getDefaultValidUntil(today),
     currencyCode: settings.currencyCode,
     storedStatus: null,
+    storedQuote: null,
   };
 }
 
@@ -96,6 +97,7 @@ export function toQuoteFormValues(
     validUntil: quote.validUntil,
     currencyCode: quote.currencyCode,
     storedStatus: quote.status,
+    storedQuote: quote,
   };
 }
 
@@ -130,15 +132,15 @@ function validatePricing(
     };
   }
   const area = parseQuoteAreaM2(values.areaM2);
-  if (lines.length > 0 || !area.ok) {
+  if (!area.ok) {
     return {};
   }
   if (area.value === 0) {
-    return { areaM2: 'Enter an area, or add a line' };
+    return lines.length > 0 ? {} : { areaM2: 'Enter an area, or add a line' };
   }
   return hasRate(values)
     ? {}
-    : { laborRateMinor: 'Enter a rate, or add a line' };
+    : { laborRateMinor: 'Enter a rate, or clear the area' };
 }
 
 function validateDates(values: QuoteFormValues): FieldErrors<QuoteFormValues> {
@@ -164,7 +166,8 @@ export function parseQuoteForm(
   if (!texts.ok || !priced.ok || Object.keys(errors).length > 0) {
     return { ok: false, errors };
   }
-  const { project, storedStatus, lines, taxLabel, ...fields } = texts.value;
+  const { project, storedStatus, storedQuote, lines, taxLabel, ...fields } =
+    texts.value;
   return {
     ok: true,
     value: {

@@ -163,7 +163,7 @@ export function replaceLines(
   return {
     lines,
     areaM2: isReplaced ? text : areaM2,
-    // Listed so that its "Enter a rate, or add a line" error clears.
+    // Listed so that its missing-rate error clears when the area changes.
     laborRateMinor: values.laborRateMinor,
   };
 }

@@ -137,7 +137,7 @@ test('a missing price blocks the save', async () => {
 });
 
 test('a missing price can be entered as 0', async () => {
-  await openFromProject(UNPRICED_GROUT);
+  await openFromProject(UNPRICED_GROUT, FLOOR_ESTIMATE);
   await pressButton('Wall grout, 1 bag, No price entered');
   await fillFields({ 'Unit price': '0' });
   await pressButton('Done');
