@@ -162,6 +162,13 @@ export function createMaterialRepository(
           }),
         );
         await saveInputs(transaction, SOURCED_MATERIALS, materials, getNow());
+        if (!calculation.isSample) {
+          // A sample row that now holds the user's estimate must survive the removal of samples.
+          await transaction.execute(
+            'UPDATE materials SET isSample = 0 WHERE sourceCalculationId = ?',
+            [calculationId],
+          );
+        }
         for (const row of replacedRows) {
           const successor = materials.find(({ type }) => type === row.type);
           if (successor?.id !== row.id) {

@@ -136,3 +136,11 @@ describe('the material form', () => {
     });
   });
 });
+
+test('the unit of a material with orders cannot change', () => {
+  const material = buildMaterialSummary({ unit: 'box', quantityOrdered: 15 });
+  const values = { ...toMaterialFormValues(material, 'EUR'), unit: 'm²' };
+  expect(parseMaterialForm(values, material).errors).toEqual({
+    unit: 'Its orders count in “box”. Keep that unit, or cancel them first',
+  });
+});

@@ -2,6 +2,7 @@ import { formatMoneyInput } from '../numberFormat';
 import type {
   CurrencyCode,
   Material,
+  MaterialSummary,
   MaterialType,
   RecordInput,
 } from '../types';
@@ -10,7 +11,7 @@ import {
   createMoneyParser,
   createQuantityParser,
 } from './numberParsers';
-import { parseFields, type FormResult } from './parseFields';
+import { parseFields, type FieldParser, type FormResult } from './parseFields';
 import { createNameParser, parseShortText } from './textParsers';
 
 const USUAL_UNITS: Record<MaterialType, string> = {
@@ -61,8 +62,27 @@ export function changeMaterialType(
     : { type };
 }
 
+/** Ordered quantities are summed in the material's unit, and are never converted. */
+function createUnitParser(
+  stored: MaterialSummary | undefined,
+): FieldParser<string> {
+  return text => {
+    const result = parseShortText(text);
+    return result.ok &&
+      stored &&
+      stored.quantityOrdered > 0 &&
+      result.value !== stored.unit
+      ? {
+          ok: false,
+          message: `Its orders count in “${stored.unit}”. Keep that unit, or cancel them first`,
+        }
+      : result;
+  };
+}
+
 export function parseMaterialForm(
   values: MaterialFormValues,
+  stored?: MaterialSummary,
 ): FormResult<
   Omit<RecordInput<Material>, 'id' | 'projectId'>,
   MaterialFormValues
@@ -70,7 +90,7 @@ export function parseMaterialForm(
   return parseFields(values, {
     name: createNameParser('a material name'),
     quantityNeeded: createQuantityParser('a quantity'),
-    unit: parseShortText,
+    unit: createUnitParser(stored),
     unitPriceMinor: allowBlank(
       createMoneyParser('a unit price', values.currencyCode),
       null,

@@ -55,16 +55,12 @@ export function createOrderFormValues(
   };
 }
 
-/** `material` is the linked material, whose current name and unit replace the order's copies. */
-export function toOrderFormValues(
-  order: MaterialOrder,
-  material: MaterialSummary | undefined,
-): OrderFormValues {
+export function toOrderFormValues(order: MaterialOrder): OrderFormValues {
   return {
     materialId: order.materialId,
-    materialName: material?.name ?? order.materialName,
+    materialName: order.materialName,
     quantity: String(order.quantity),
-    unit: material?.unit ?? order.unit,
+    unit: order.unit,
     supplier: order.supplier,
     orderDate: order.orderDate,
     expectedDate: order.expectedDate,

@@ -6,6 +6,7 @@ export const REMOVE_BUTTON_INDEX = 1;
 export const REMOVE_WITH_PROJECTS_BUTTON_INDEX = 2;
 
 const TITLE = 'Remove sample records?';
+const EDITS_NOTICE = 'A sample that you edited is removed too.';
 const CANCEL_BUTTON = { label: 'Cancel', variant: 'primary' } as const;
 
 function describeSamples({
@@ -29,7 +30,7 @@ export function createSampleRemovalDialog(counts: SampleCounts): DialogContent {
   if (usedCount === 0) {
     return {
       title: TITLE,
-      message: `This removes ${describeSamples(counts)}. Your own records stay.`,
+      message: `This removes ${describeSamples(counts)}. ${EDITS_NOTICE} Your own records stay.`,
       buttons: [CANCEL_BUTTON, { label: 'Remove', variant: 'danger' }],
     };
   }
@@ -37,7 +38,7 @@ export function createSampleRemovalDialog(counts: SampleCounts): DialogContent {
   return {
     title: TITLE,
     message: [
-      `You have ${describeSamples(counts)}. You added records of your own to ${formatCount(usedCount, 'sample project')}.`,
+      `You have ${describeSamples(counts)}. ${EDITS_NOTICE} You added records of your own to ${formatCount(usedCount, 'sample project')}.`,
       `Keep ${projects} and all your records stay. Otherwise the areas, layouts, materials, tasks and orders you added there are deleted too.`,
     ].join('\n\n'),
     buttons: [

@@ -1,6 +1,7 @@
 import {
   buildArea,
   buildBusinessProfile,
+  buildCalculation,
   buildLayout,
   buildOrder,
   buildProject,
@@ -75,6 +76,27 @@ describe('loadSamples', () => {
 });
 
 describe('removeSamples', () => {
+  test("keeps sample materials that the user's estimate replaced", async () => {
+    const { repository, projectId } = await openWithSamples();
+    const [{ inputs }] = await repository.calculations.listByProject(projectId);
+    const calculation = buildCalculation({ projectId, inputs });
+    await repository.calculations.save(calculation);
+    const replaced = await repository.materials.listOverlappingEstimates(
+      calculation.id,
+      projectId,
+    );
+    await repository.materials.saveFromCalculation(
+      calculation.id,
+      projectId,
+      replaced,
+    );
+    await repository.removeSamples();
+    expect(await repository.materials.listByProject(projectId)).toMatchObject([
+      { type: 'tile' },
+      { type: 'grout' },
+    ]);
+  });
+
   test('removes every sample, edited or not', async () => {
     const { repository, projectId } = await openWithSamples();
     await repository.projects.save(buildProject({ id: projectId }));

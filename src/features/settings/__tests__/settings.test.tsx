@@ -108,7 +108,7 @@ describe('sample removal', () => {
       await repository.countSamples();
     expect(
       screen.getByText(
-        `This removes ${recordCount} sample records, including ${projectCount} projects and ${quoteCount} quotes. Your own records stay.`,
+        `This removes ${recordCount} sample records, including ${projectCount} projects and ${quoteCount} quotes. A sample that you edited is removed too. Your own records stay.`,
       ),
     ).toBeOnTheScreen();
   });

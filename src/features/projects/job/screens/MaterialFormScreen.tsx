@@ -5,7 +5,7 @@ import {
   parseMaterialForm,
   toMaterialFormValues,
 } from '../../../../domain/forms/materialForm';
-import type { Material } from '../../../../domain/types';
+import type { MaterialSummary } from '../../../../domain/types';
 import { useFormScreen } from '../../../../hooks/useFormScreen';
 import { useInitialQuery } from '../../../../hooks/useQuery';
 import { useRecordId } from '../../../../hooks/useRecordId';
@@ -14,7 +14,7 @@ import { MaterialFormView } from './MaterialFormScreen.view';
 
 interface MaterialFormProps {
   projectId: string;
-  material: Material | undefined;
+  material: MaterialSummary | undefined;
 }
 
 function MaterialForm({
@@ -25,7 +25,7 @@ function MaterialForm({
   const { settings } = useSettings();
   const formProps = useFormScreen({
     initialValues: toMaterialFormValues(material, settings.currencyCode),
-    parse: parseMaterialForm,
+    parse: values => parseMaterialForm(values, material),
     write: ({ materials }, fields) =>
       materials.save({ ...fields, id, projectId }),
     deletion: material && {

@@ -46,9 +46,7 @@ async function readFormData(
   return {
     projectId,
     order,
-    material: materials.find(
-      ({ id }) => id === (order?.materialId ?? materialId),
-    ),
+    material: materials.find(({ id }) => id === materialId),
     materials,
     suppliers: listSuppliers([...newestOrders, ...recentOrders]).slice(
       0,
@@ -70,7 +68,7 @@ function OrderForm({
   const today = useToday();
   const formProps = useFormScreen({
     initialValues: order
-      ? toOrderFormValues(order, material)
+      ? toOrderFormValues(order)
       : createOrderFormValues(material, defaultSupplier, today),
     parse: parseOrderForm,
     write: ({ orders }, fields) => orders.save({ ...fields, id, projectId }),
