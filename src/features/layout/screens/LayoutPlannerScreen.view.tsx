@@ -72,7 +72,7 @@ function PlanError({
       tone="danger"
       title="This layout does not fit"
       message={`${Object.values(errors).join('. ')}.`}
-      actionLabel={isAreaAtFault ? 'Edit area' : 'Change sizes'}
+      actionLabel={isAreaAtFault ? 'Edit area' : 'Edit sizes'}
       onAction={isAreaAtFault ? onEditArea : onEditSizes}
     />
   );

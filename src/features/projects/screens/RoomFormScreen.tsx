@@ -62,7 +62,7 @@ export function RoomFormScreen(
   );
   return (
     <RecordBoundary
-      title="Add room"
+      title="New room"
       onBack={props.navigation.goBack}
       query={query}
     >

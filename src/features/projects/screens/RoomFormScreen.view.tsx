@@ -50,7 +50,7 @@ export function RoomFormView({
   return (
     <FormScreen
       {...screen}
-      title="Add room"
+      title="New room"
       summary={<NetAreaSummary areas={result.ok ? result.value.areas : null} />}
     >
       <Section>

@@ -126,7 +126,7 @@ describe('Share', () => {
   test('offers to mark a draft as sent, then offers the stage', async () => {
     await openQuote({ projectId: PROJECT.id });
     await shareQuote();
-    await pressButton('Mark as sent');
+    await pressButton('Mark sent');
     expect(screen.getByText('Move to Quoted?')).toBeOnTheScreen();
   });
 

@@ -61,7 +61,7 @@ function QuoteDetail(records: QuoteRecords): ReactElement {
         title: 'Mark as sent?',
         message: `${quote.number} is still a draft.`,
         cancelLabel: 'Not now',
-        confirmLabel: 'Mark as sent',
+        confirmLabel: 'Mark sent',
       }))
     ) {
       await changeStatus(quote, 'sent');

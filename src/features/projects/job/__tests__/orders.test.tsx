@@ -122,7 +122,7 @@ describe('after sharing', () => {
   test('only the shared orders are marked as ordered', async () => {
     const phone = await createPhoneWithTwoProjects('Northside');
     await shareProjectOrders(phone);
-    await pressButton('Mark as ordered');
+    await pressButton('Mark ordered');
     expect(await listStatuses(phone)).toEqual([
       ['Slate', 'ordered'],
       ['Grout', 'planned'],

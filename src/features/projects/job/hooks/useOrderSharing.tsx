@@ -44,7 +44,7 @@ export function useOrderSharing(projectId?: string): OrderSharing {
         title: 'Mark as ordered?',
         message: `The message asks for ${formatCount(orderIds.length, 'item')}. Anything left as planned is asked for again the next time you share.`,
         cancelLabel: 'Not now',
-        confirmLabel: 'Mark as ordered',
+        confirmLabel: 'Mark ordered',
       }))
     ) {
       await runAction(
