@@ -123,7 +123,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingLeft: spacing.l,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: spacing.s },
   footer: {
     gap: spacing.s,
     paddingHorizontal: spacing.l,

@@ -6,8 +6,8 @@ import { floatingShadow, radius, spacing } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-/** Clears the tab bar and a screen's pinned buttons. */
-const BOTTOM_OFFSET = 84;
+/** Clears the floating button above the tab bar, and a form's pinned total. */
+const BOTTOM_OFFSET = 132;
 
 export interface ToastProps {
   message: string;

@@ -71,7 +71,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: spacing.s,
     minHeight: size.control,
     paddingHorizontal: spacing.m,
-    paddingVertical: spacing.s,
+    paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
   primary: { backgroundColor: colors.primary },

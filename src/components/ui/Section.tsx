@@ -1,18 +1,34 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { radius, spacing } from '../../theme/tokens';
 import { Text } from './Text';
+
+const STEP_DIAMETER = 24;
 
 interface SectionProps {
   title?: string;
   /** A number in a circle before the title. */
   step?: number;
-  /** A text button or a caption, at the end of the title row. */
+  /** A caption at the end of the title row. */
   accessory?: ReactNode;
+  /** A text button at the end of the title row. */
+  action?: ReactNode;
   /** For full-width rows, which bring their own padding. */
   isList?: boolean;
   children: ReactNode;
+}
+
+function StepNumber({ step }: { step: number }): ReactElement {
+  const styles = useStyles();
+  const diameter = STEP_DIAMETER * useWindowDimensions().fontScale;
+  return (
+    <View style={[styles.step, { width: diameter, height: diameter }]}>
+      <Text variant="metaStrong" color="onPrimary">
+        {step}
+      </Text>
+    </View>
+  );
 }
 
 /** A white block. The page shows as a grey band between two of them. */
@@ -20,6 +36,7 @@ export function Section({
   title,
   step,
   accessory,
+  action,
   isList,
   children,
 }: SectionProps): ReactElement {
@@ -28,17 +45,12 @@ export function Section({
     <View style={styles.section}>
       {title !== undefined && (
         <View style={styles.header}>
-          {step !== undefined && (
-            <View style={styles.step}>
-              <Text variant="metaStrong" color="onPrimary">
-                {step}
-              </Text>
-            </View>
-          )}
+          {step !== undefined && <StepNumber step={step} />}
           <Text role="heading" variant="heading" style={styles.title}>
             {title}
           </Text>
           {accessory}
+          {action && <View style={styles.action}>{action}</View>}
         </View>
       )}
       <View
@@ -68,15 +80,14 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingTop: spacing.xs,
   },
   step: {
-    minWidth: 24,
-    minHeight: 24,
-    paddingHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.primary,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.s },
+  // Offsets a text button's padding, so that its label aligns with the gutter.
+  action: { marginHorizontal: -spacing.s },
   body: { padding: spacing.l, gap: spacing.m },
   bodyBelowHeader: { paddingTop: 0 },
 }));

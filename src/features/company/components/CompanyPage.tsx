@@ -28,6 +28,7 @@ export function CompanyPage({
   if (isEmpty) {
     return (
       <EmptyState
+        isInline
         title={page.emptyTitle}
         message={page.prompt}
         actionLabel={page.addLabel}
@@ -39,7 +40,7 @@ export function CompanyPage({
     <View style={styles.page}>
       <Section
         title={page.heading}
-        accessory={
+        action={
           <Button
             variant="text"
             label={isEditing ? 'Done' : 'Edit'}

@@ -28,6 +28,7 @@ export function ToolkitView({
           {calculations =>
             calculations.length === 0 ? (
               <EmptyState
+                isInline
                 title="No estimates yet"
                 message="The ones you save appear here."
                 actionLabel="New estimate"
@@ -37,7 +38,7 @@ export function ToolkitView({
               <Section
                 isList
                 title="Recent estimates"
-                accessory={
+                action={
                   <Button
                     variant="text"
                     label="See all"

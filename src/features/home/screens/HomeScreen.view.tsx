@@ -98,6 +98,7 @@ export function HomeView({
               </>
             ) : (
               <EmptyState
+                isInline
                 title="No projects yet"
                 message="Add a client and measure their rooms. The estimate and the quote follow from there."
                 actionLabel="New project"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ContactButtons } from '../../../components/records/ContactButtons';
 import { PROJECT_STAGE_TONES } from '../../../components/records/tones';
 import { PageScrollView } from '../../../components/screen/PageScrollView';
@@ -32,6 +32,8 @@ import {
 import type { InquiryWithProject } from '../readInquiry';
 import { styles } from './InquiryDetailScreen.styles';
 
+const MIN_CONTACT_WIDTH = 160;
+
 interface InquiryDetailViewProps {
   query: QueryState<InquiryWithProject | null>;
   isJustSaved?: boolean;
@@ -45,6 +47,7 @@ interface InquiryDetailViewProps {
 
 function InquiryHeader({ inquiry }: { inquiry: Inquiry }): ReactElement {
   const today = useToday();
+  const flexBasis = MIN_CONTACT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.header}>
       <Text role="heading" variant="title">
@@ -59,7 +62,11 @@ function InquiryHeader({ inquiry }: { inquiry: Inquiry }): ReactElement {
       </View>
       {inquiry.contact !== '' && (
         <View style={styles.contactRow}>
-          <Text selectable variant="input" style={styles.contact}>
+          <Text
+            selectable
+            variant="input"
+            style={[styles.contact, { flexBasis }]}
+          >
             {inquiry.contact}
           </Text>
           <ContactButtons

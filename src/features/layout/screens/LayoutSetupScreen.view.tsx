@@ -43,7 +43,7 @@ export function LayoutSetupView({
         step={1}
         title="Surface"
         isList={stored !== null}
-        accessory={
+        action={
           <Button
             variant="text"
             label={stored ? 'Change area' : 'From a project'}

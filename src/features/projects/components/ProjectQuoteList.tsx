@@ -26,10 +26,11 @@ export function ProjectQuoteList({
   if (quotes.length === 0 && calculations.length === 0) {
     return (
       <EmptyState
+        isInline
         icon="file-document-outline"
         title="No quotes yet"
         message="This project’s quotes and saved estimates appear here."
-        actionLabel="Add quote"
+        actionLabel="Create quote"
         onAction={onCreateQuote}
       />
     );

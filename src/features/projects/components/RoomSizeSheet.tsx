@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FieldRow } from '../../../components/form/FieldRow';
 import { NumberField } from '../../../components/form/NumberField';
 import { FormSheet } from '../../../components/modals/FormSheet';
 import { Text } from '../../../components/ui/Text';
@@ -71,16 +72,18 @@ export function RoomSizeSheet({
       onClose={onClose}
       renderFields={form => (
         <>
-          {FIELDS.filter(({ name }) => initialValues[name] !== '').map(
-            ({ name, label }) => (
-              <NumberField
-                key={name}
-                label={label}
-                unit="m"
-                {...form.getFieldProps(name)}
-              />
-            ),
-          )}
+          <FieldRow>
+            {FIELDS.filter(({ name }) => initialValues[name] !== '').map(
+              ({ name, label }) => (
+                <NumberField
+                  key={name}
+                  label={label}
+                  unit="m"
+                  {...form.getFieldProps(name)}
+                />
+              ),
+            )}
+          </FieldRow>
           <ResizedAreas values={form.values} areas={areas} />
           <Text variant="meta" color="muted">
             Cutouts, deductions and layouts are kept. Saved estimates and quotes

@@ -44,7 +44,7 @@ export function AreaFormView({
   return (
     <FormScreen
       {...screen}
-      title={screen.onDelete ? 'Edit area' : 'Add area'}
+      title={screen.onDelete ? 'Edit area' : 'New area'}
       deleteLabel="Delete area"
       summary={<NetAreaSummary areas={result.ok ? [result.value] : null} />}
     >
@@ -83,7 +83,7 @@ export function AreaFormView({
         <>
           <Section
             title="Drawing"
-            accessory={
+            action={
               <Button
                 variant="text"
                 icon="view-grid-outline"

@@ -32,7 +32,7 @@ function DocumentHeading({
   const textStyle = [styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }];
   return (
     <View style={styles.heading}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.clientRow]}>
         <Text role="heading" variant="heading" style={textStyle}>
           {document.clientName}
         </Text>
@@ -145,6 +145,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   body: { gap: spacing.m, padding: spacing.l },
   heading: { gap: 2 },
+  clientRow: { paddingBottom: spacing.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

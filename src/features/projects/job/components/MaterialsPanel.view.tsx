@@ -38,6 +38,7 @@ export function MaterialsPanelView({
       {materials =>
         materials.length === 0 ? (
           <EmptyState
+            isInline
             icon="package-variant-closed"
             title="No materials yet"
             message="List what this job needs, or take the quantities from a saved estimate."

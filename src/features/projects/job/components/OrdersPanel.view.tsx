@@ -33,6 +33,7 @@ export function OrdersPanelView({
       {allOrders =>
         allOrders.length === 0 ? (
           <EmptyState
+            isInline
             icon="truck-outline"
             title="No orders yet"
             message="Track what you buy for this job, and send each supplier their list."

@@ -54,5 +54,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  name: { flex: 1, minWidth: 0 },
+  name: { flex: 1, minWidth: 0, marginVertical: spacing.s },
 }));

@@ -42,6 +42,7 @@ export function TasksPanelView({
       {tasks =>
         tasks.length === 0 ? (
           <EmptyState
+            isInline
             icon="checkbox-marked-circle-outline"
             title="No tasks yet"
             message="List the steps of this job, or start from a tiling checklist."
