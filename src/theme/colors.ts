@@ -1,4 +1,4 @@
-export const TONE_NAMES = [
+export const TONE_VARIANTS = [
   'neutral',
   'primary',
   'success',
@@ -7,7 +7,7 @@ export const TONE_NAMES = [
   'violet',
   'teal',
 ] as const;
-export type ToneName = (typeof TONE_NAMES)[number];
+export type ToneVariant = (typeof TONE_VARIANTS)[number];
 
 export interface Tone {
   foreground: string;
@@ -65,7 +65,7 @@ export const darkColors: Colors = {
   onCutTile: '#FFDFA3',
 };
 
-export const lightTones: Record<ToneName, Tone> = {
+export const lightTones: Record<ToneVariant, Tone> = {
   neutral: { foreground: lightColors.muted, background: lightColors.inset },
   primary: { foreground: lightColors.primary, background: lightColors.tint },
   success: { foreground: lightColors.success, background: '#E9F8EE' },
@@ -75,7 +75,7 @@ export const lightTones: Record<ToneName, Tone> = {
   teal: { foreground: '#0F6674', background: '#E5F6F8' },
 };
 
-export const darkTones: Record<ToneName, Tone> = {
+export const darkTones: Record<ToneVariant, Tone> = {
   neutral: { foreground: darkColors.muted, background: darkColors.inset },
   primary: { foreground: darkColors.primary, background: darkColors.tint },
   success: { foreground: darkColors.success, background: '#12301F' },

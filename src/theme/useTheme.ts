@@ -6,13 +6,13 @@ import {
   lightTones,
   type Colors,
   type Tone,
-  type ToneName,
+  type ToneVariant,
 } from './colors';
 
 export interface Theme {
   isDark: boolean;
   colors: Colors;
-  tones: Record<ToneName, Tone>;
+  tones: Record<ToneVariant, Tone>;
 }
 
 export const lightTheme: Theme = {

@@ -1,7 +1,7 @@
 import type { ProjectStage, QuoteStatus } from '../../domain/types';
-import type { ToneName } from '../../theme/colors';
+import type { ToneVariant } from '../../theme/colors';
 
-export const PROJECT_STAGE_TONES: Record<ProjectStage, ToneName> = {
+export const PROJECT_STAGE_TONES: Record<ProjectStage, ToneVariant> = {
   site_review: 'neutral',
   measured: 'teal',
   quoted: 'violet',
@@ -11,7 +11,7 @@ export const PROJECT_STAGE_TONES: Record<ProjectStage, ToneName> = {
   cancelled: 'danger',
 };
 
-export const QUOTE_STATUS_TONES: Record<QuoteStatus, ToneName> = {
+export const QUOTE_STATUS_TONES: Record<QuoteStatus, ToneVariant> = {
   draft: 'neutral',
   sent: 'primary',
   accepted: 'success',

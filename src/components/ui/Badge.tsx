@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ToneName } from '../../theme/colors';
+import type { ToneVariant } from '../../theme/colors';
 import { radius, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from './Text';
 
 export interface BadgeProps {
   label: string;
-  tone: ToneName;
+  tone: ToneVariant;
 }
 
 export function Badge({ label, tone }: BadgeProps): ReactElement {

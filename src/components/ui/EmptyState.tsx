@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { ToneName } from '../../theme/colors';
+import type { ToneVariant } from '../../theme/colors';
 import { radius, spacing } from '../../theme/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -18,7 +18,7 @@ export interface EmptyStateProps {
   onAction: () => void;
   /** Replaces the tile drawing. */
   icon?: IconName;
-  tone?: ToneName;
+  tone?: ToneVariant;
   /** Below other content. In a short window it omits the drawing and puts the actions before the message. */
   isInline?: boolean;
   /** A second action, below the main one. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type glyphMap from 'react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
 import MaterialCommunityIcons from 'react-native-vector-icons/MaterialCommunityIcons';
-import type { ColorName, ToneName } from '../../theme/colors';
+import type { ColorName, ToneVariant } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
 
 /** An unknown name would render "?", so the compiler checks it against the font. */
@@ -12,7 +12,7 @@ interface IconProps {
   size?: number;
   color?: ColorName;
   /** Overrides `color` with the tone's foreground. */
-  tone?: ToneName;
+  tone?: ToneVariant;
 }
 
 /** Decorative: the control around it supplies the accessible name. */

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ToneName } from '../../theme/colors';
+import type { ToneVariant } from '../../theme/colors';
 import { radius } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {
   icon: IconName;
-  tone?: ToneName;
+  tone?: ToneVariant;
 }
 
 export function IconTile({

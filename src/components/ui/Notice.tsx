@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ToneName } from '../../theme/colors';
+import type { ToneVariant } from '../../theme/colors';
 import { radius, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 interface NoticeProps {
   message: string;
-  tone: ToneName;
+  tone: ToneVariant;
   icon?: IconName;
 }
 

@@ -1,4 +1,4 @@
-import { TONE_NAMES } from '../colors';
+import { TONE_VARIANTS } from '../colors';
 import { darkTheme, lightTheme } from '../useTheme';
 
 /** WCAG 2 relative luminance of "#RRGGBB". */
@@ -40,13 +40,13 @@ describe.each([
     ).toBeGreaterThanOrEqual(4.5);
   });
 
-  test.each(TONE_NAMES)('the %s tone reaches 4.5:1', name => {
+  test.each(TONE_VARIANTS)('the %s tone reaches 4.5:1', name => {
     expect(
       getContrastRatio(tones[name].foreground, tones[name].background),
     ).toBeGreaterThanOrEqual(4.5);
   });
 
-  test.each(TONE_NAMES)('a count on a %s marker reaches 4.5:1', name => {
+  test.each(TONE_VARIANTS)('a count on a %s marker reaches 4.5:1', name => {
     expect(
       getContrastRatio(colors.surface, tones[name].foreground),
     ).toBeGreaterThanOrEqual(4.5);

@@ -5,7 +5,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { Button } from '../../../components/ui/Button';
 import { SampleBadge } from '../../../components/ui/SampleBadge';
 import { Text } from '../../../components/ui/Text';
-import { UnderlineTabs } from '../../../components/ui/UnderlineTabs';
+import { PageTabs } from '../../../components/ui/PageTabs';
 import type {
   BusinessProfile,
   CompanyText,
@@ -133,7 +133,7 @@ export function CompanyView({
             contentContainerStyle={styles.content}
           >
             <ProfileHeader profile={company.profile} onEdit={onEditProfile} />
-            <UnderlineTabs
+            <PageTabs
               label="Company pages"
               options={TAB_OPTIONS}
               value={page.tab}

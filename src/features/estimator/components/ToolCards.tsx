@@ -5,7 +5,7 @@ import { IconTile } from '../../../components/ui/IconTile';
 import { RunningBond } from '../../../components/ui/RunningBond';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import type { ToneName } from '../../../theme/colors';
+import type { ToneVariant } from '../../../theme/colors';
 import { createStylesHook } from '../../../theme/createStylesHook';
 import { radius, spacing } from '../../../theme/tokens';
 
@@ -72,7 +72,7 @@ function ToolCard({
   icon,
   tone,
   onPress,
-}: ToolCardProps & { icon: IconName; tone: ToneName }): ReactElement {
+}: ToolCardProps & { icon: IconName; tone: ToneVariant }): ReactElement {
   const styles = useStyles();
   const flexBasis = MIN_CARD_WIDTH * useWindowDimensions().fontScale;
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Text } from '../../../components/ui/Text';
-import type { ToneName } from '../../../theme/colors';
+import type { ToneVariant } from '../../../theme/colors';
 import { useTheme } from '../../../theme/useTheme';
 
 const SIZE = 32;
@@ -11,7 +11,7 @@ const MAX_COUNT = 99;
 
 interface StageMarkerProps {
   count: number;
-  tone: ToneName;
+  tone: ToneVariant;
 }
 
 /** A tile on its corner that holds a count. It is an outline when the count is 0. */

@@ -14,7 +14,7 @@ import type { Dashboard, ProjectStage } from '../../../domain/types';
 import type { QueryState } from '../../../hooks/useQuery';
 import { DueTaskCard } from '../components/DueTaskCard';
 import { Figures } from '../components/Figures';
-import { SectionHeader } from '../components/SectionHeader';
+import { HomeHeading } from '../components/HomeHeading';
 import { StageLane } from '../components/StageLane';
 import { styles } from './HomeScreen.styles';
 
@@ -79,7 +79,7 @@ export function HomeView({
             />
             {hasProjects(dashboard) ? (
               <>
-                <SectionHeader
+                <HomeHeading
                   title="Projects by stage"
                   pluralNoun="projects"
                   onSeeAll={() => onOpenProjects()}
@@ -89,7 +89,7 @@ export function HomeView({
                   onOpenStage={onOpenProjects}
                   onOpenProject={onOpenProject}
                 />
-                <SectionHeader
+                <HomeHeading
                   title="Due today"
                   pluralNoun="due tasks"
                   onSeeAll={onOpenDueTasks}

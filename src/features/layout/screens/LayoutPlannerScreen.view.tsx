@@ -4,7 +4,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { MenuRow } from '../../../components/ui/MenuRow';
 import { Section } from '../../../components/ui/Section';
-import { UnderlineTabs } from '../../../components/ui/UnderlineTabs';
+import { PageTabs } from '../../../components/ui/PageTabs';
 import {
   describeCounts,
   listLayoutAdvice,
@@ -149,7 +149,7 @@ export function LayoutPlannerView(props: LayoutPlannerViewProps): ReactElement {
       }
     >
       {areaTitles.length > 1 && (
-        <UnderlineTabs
+        <PageTabs
           label="Areas"
           options={areaTitles.map((label, index) => ({
             value: String(index),

@@ -7,7 +7,7 @@ import { Button } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { MenuRow } from '../../../components/ui/MenuRow';
 import { Section } from '../../../components/ui/Section';
-import { UnderlineTabs } from '../../../components/ui/UnderlineTabs';
+import { PageTabs } from '../../../components/ui/PageTabs';
 import type { ProjectStage } from '../../../domain/types';
 import type { QueryState } from '../../../hooks/useQuery';
 import type { ProjectTab } from '../../../navigation/params/projects';
@@ -74,7 +74,7 @@ function ProjectScreen({
           areas={measurements.areas}
           onStageChange={props.onStageChange}
         />
-        <UnderlineTabs
+        <PageTabs
           label="Project records"
           options={TABS.map(({ value, label, countName }) => ({
             value,

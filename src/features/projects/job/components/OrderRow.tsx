@@ -16,11 +16,11 @@ import {
   ORDER_STATUS_LABELS,
 } from '../../../../domain/order';
 import type { MaterialOrder, OrderStatus } from '../../../../domain/types';
-import type { ToneName } from '../../../../theme/colors';
+import type { ToneVariant } from '../../../../theme/colors';
 import { radius, spacing } from '../../../../theme/tokens';
 import { OrderStatusSheet } from './OrderStatusSheet';
 
-const STATUS_TONES: Record<OrderStatus, ToneName> = {
+const STATUS_TONES: Record<OrderStatus, ToneVariant> = {
   planned: 'violet',
   ordered: 'primary',
   delivered: 'success',

@@ -7,7 +7,7 @@ import type { OptionGroupProps } from './option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function UnderlineTabs<Value extends string>({
+export function PageTabs<Value extends string>({
   onChange,
   ...group
 }: OptionGroupProps<Value>): ReactElement {

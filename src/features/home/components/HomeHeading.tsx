@@ -4,18 +4,18 @@ import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import { spacing } from '../../../theme/tokens';
 
-interface SectionHeaderProps {
+interface HomeHeadingProps {
   title: string;
   /** Completes the accessible name "See all …". */
   pluralNoun: string;
   onSeeAll: () => void;
 }
 
-export function SectionHeader({
+export function HomeHeading({
   title,
   pluralNoun,
   onSeeAll,
-}: SectionHeaderProps): ReactElement {
+}: HomeHeadingProps): ReactElement {
   return (
     <View style={styles.header}>
       <Text role="heading" variant="heading" style={styles.title}>
