@@ -11,7 +11,7 @@ export interface BaselinePiece {
   area: number;
 }
 
-export interface BaselinePlan {
+interface BaselinePlan {
   fullTileCount: number;
   /** The pieces of each position that needs a cut. */
   cutPositions: BaselinePiece[][];

@@ -3,7 +3,7 @@ import type { SqlConnection } from '../src/data/SqlConnection';
 export const INJECTED_FAILURE = new Error('injected statement failure');
 
 /** `error` skips the statement. `timeout` executes it and loses the reply. */
-export type FaultKind = 'error' | 'timeout';
+type FaultKind = 'error' | 'timeout';
 
 /** Records the statements that pass through it, and fails one on request. */
 export function createFaultyConnection(connection: SqlConnection) {

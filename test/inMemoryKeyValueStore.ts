@@ -5,7 +5,7 @@ export interface FailureControls {
   failNextRead(): void;
 }
 
-export type InMemoryKeyValueStore = KeyValueStore & FailureControls;
+type InMemoryKeyValueStore = KeyValueStore & FailureControls;
 
 /** `throwIfRequested` throws once for each request made through `controls`. */
 export function createFailureInjector() {

@@ -8,8 +8,8 @@ import {
 } from './inMemoryKeyValueStore';
 import { generateTestId, RECORD_TIMESTAMP } from './records';
 
-export type InMemoryConnection = SqlConnection & FailureControls;
-export type InMemoryRepository = Repository & FailureControls;
+type InMemoryConnection = SqlConnection & FailureControls;
+type InMemoryRepository = Repository & FailureControls;
 
 // Started on import, because sql.js cannot initialize under fake timers.
 const sqlJsPromise = initSqlJs();

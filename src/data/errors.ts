@@ -12,7 +12,7 @@ export class DatabaseOpenError extends Error {
   }
 }
 
-export type RuleViolation =
+type RuleViolation =
   | 'illegal_status_move'
   | 'accepted_quote_locked'
   | 'record_missing'

@@ -100,7 +100,7 @@ export interface Repository {
   markInitialized(): Promise<void>;
 }
 
-export interface RepositoryDependencies {
+interface RepositoryDependencies {
   connection: SqlConnection;
   getNow(): Date;
   generateId(): string;

@@ -5,7 +5,7 @@ import { openRepository, type Repository } from './repository';
 import { createDefaultSettings, readSettings } from './settingsStore';
 import type { SqlConnection } from './SqlConnection';
 
-export interface StorageDependencies {
+interface StorageDependencies {
   openSqlConnection(): Promise<SqlConnection>;
   keyValueStore: KeyValueStore;
   getNow(): Date;

@@ -1,7 +1,7 @@
 export type DecimalFailure =
   'empty' | 'signed' | 'not_a_number' | 'too_many_decimals' | 'too_large';
 
-export type DecimalResult =
+type DecimalResult =
   { ok: true; scaledValue: number } | { ok: false; reason: DecimalFailure };
 
 /** Code points of zero in the full-width, Arabic-Indic and Persian digit sets. */

@@ -13,7 +13,7 @@ export interface AreaChoice {
   status: 'unestimated' | 'estimated' | 'removed';
 }
 
-export interface AreaChoiceGroup {
+interface AreaChoiceGroup {
   id: string;
   title: string;
   choices: AreaChoice[];

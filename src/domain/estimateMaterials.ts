@@ -7,7 +7,7 @@ import type {
   SourceEstimate,
 } from './types';
 
-export interface EstimateMaterial extends Omit<
+interface EstimateMaterial extends Omit<
   Material,
   'id' | 'isSample' | 'projectId'
 > {

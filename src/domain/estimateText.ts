@@ -19,12 +19,12 @@ const MAX_LABEL_ROOM_COUNT = 2;
 /** A result, saved or not. */
 export type Estimate = Pick<Calculation, 'inputs' | 'results' | 'currencyCode'>;
 
-export interface CostDescription {
+interface CostDescription {
   amount: string;
   breakdown?: string;
 }
 
-export interface EstimateCosts {
+interface EstimateCosts {
   material: CostDescription & { isPartial: boolean };
   labor: CostDescription;
   /** Null while any price is missing, because the sum would understate the job. */

@@ -8,7 +8,7 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { KeyboardAvoider } from './KeyboardAvoider';
 
-export interface ScreenProps {
+interface ScreenProps {
   title: string;
   onBack: () => void;
   headerAction?: { label: string; onPress: () => void };

@@ -19,7 +19,7 @@ export interface LayoutAdvice {
   message: string;
 }
 
-export interface EstimateBoxes {
+interface EstimateBoxes {
   boxCount: number;
   boxCoverageM2: number;
   tileLengthMm: number;

@@ -9,7 +9,7 @@ import { findFirstTileStart, type Axis, type Grid } from './grid';
 /** Two walls and three cutouts. Beyond this, all pairs of edges are too many to search. */
 const MAX_EDGE_COUNT_FOR_ALL_PAIRS = 8;
 
-export interface AxisCandidate {
+interface AxisCandidate {
   origin: number;
   /** The difference between opposite edge cuts, summed over the row phases. */
   asymmetry: number;

@@ -6,7 +6,7 @@ import type { CutListEntry, SharedTile } from './types';
 
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
-export interface CutList {
+interface CutList {
   entries: CutListEntry[];
   getLetter: (piece: Piece) => string;
 }

@@ -17,14 +17,14 @@ import type { LayoutInput, RectangleMm } from './types';
 const MAX_STAGGERED_ROW_COUNT = 300;
 const MAX_LABEL_COUNT = 160;
 
-export interface CutLabel {
+interface CutLabel {
   letter: string;
   /** The largest strip of the piece. The letter belongs at its centre. */
   box: RectangleMm;
 }
 
 /** Everything is in surface coordinates. No array grows with the number of tiles beyond a fixed limit. */
-export interface LayoutDrawing {
+interface LayoutDrawing {
   /** The surface without its cutouts and gaps. */
   tiledRegions: RectangleMm[];
   /** The parts of `tiledRegions` that hold cut tiles, with the joints between them. */

@@ -19,14 +19,10 @@ export {
   formatCutMm,
   formatCutSize,
 } from './cutText';
-export {
-  createLayoutDrawing,
-  type CutLabel,
-  type LayoutDrawing,
-} from './drawing';
+export { createLayoutDrawing } from './drawing';
 export { findBestLayout } from './findBestLayout';
 export { PHASE_COUNTS } from './grid';
-export { listJoints, type Joints, type SegmentMm } from './joints';
+export { listJoints, type SegmentMm } from './joints';
 export {
   describeChalkLine,
   describeChalkUse,

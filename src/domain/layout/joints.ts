@@ -10,7 +10,7 @@ export interface SegmentMm {
 }
 
 /** The centre lines of the joints, in surface coordinates. They may overhang the surface. */
-export interface Joints {
+interface Joints {
   /** The joints between rows. */
   rowJoints: SegmentMm[];
   /** The joints between tile ends. One segment serves every row of a phase. */

@@ -49,7 +49,7 @@ export interface Row extends RowGroup {
 }
 
 /** Lists the rows for an origin's y. Calls share their caches. */
-export type RowScanner = (originY: number) => Row[];
+type RowScanner = (originY: number) => Row[];
 
 export function getTileRectangle(grid: Grid, x: number, y: number): Rectangle {
   return {

@@ -11,7 +11,7 @@ export interface SmallestCuts {
 
 const NO_FLOOR: SmallestCuts = { length: 0, width: 0 };
 
-export interface PositionCounts {
+interface PositionCounts {
   fullCount: number;
   irregularCount: number;
   rectangleCount: number;

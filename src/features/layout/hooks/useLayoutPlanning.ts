@@ -16,7 +16,7 @@ const SPARE_CACHE_SIZE = 24;
 
 type PlanCache = Map<string, AreaLayoutResult>;
 
-export interface LayoutPlanning {
+interface LayoutPlanning {
   /** While `isSearching`, a provisional plan from the corner. */
   result: AreaLayoutResult;
   isSearching: boolean;

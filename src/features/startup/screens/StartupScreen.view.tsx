@@ -31,7 +31,7 @@ const FAILURES = {
   },
 };
 
-export type StartupStatus = 'opening' | keyof typeof FAILURES;
+type StartupStatus = 'opening' | keyof typeof FAILURES;
 
 interface StartupViewProps {
   status: StartupStatus;
