@@ -39,7 +39,7 @@ module.exports = {
   extends: ['@react-native', 'plugin:@typescript-eslint/recommended'],
   plugins: ['import'],
   env: { es2021: true },
-  ignorePatterns: ['android', 'ios', 'build', 'screenshots', 'test-results'],
+  ignorePatterns: ['android', 'ios', 'build', '/screenshots', 'test-results'],
   settings: {
     'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
   },

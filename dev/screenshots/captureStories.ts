@@ -20,20 +20,30 @@ declare global {
   }
 }
 
-async function openStorybook(page: Page, { phone, colorScheme, fontScale = 1 }: Variant, storyId: string): Promise<void> {
+async function openStorybook(
+  page: Page,
+  { phone, colorScheme, fontScale = 1 }: Variant,
+  storyId: string,
+): Promise<void> {
   const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
+  await session.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: phone.insets,
+  });
   await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
   await page.setViewportSize(phone);
-  // Without its socket, Vite cannot reload the page when a file is saved.
-  await page.routeWebSocket(url => url.pathname === '/', () => {});
   await page.route('/favicon.ico', route => route.fulfill({ body: '' }));
   await page.goto(`/iframe.html?id=${storyId}&globals=fontScale:${fontScale}`);
 }
 
 /** Much faster than loading the page again. */
 async function selectStory(page: Page, storyId: string): Promise<void> {
-  await page.evaluate(id => window.__STORYBOOK_ADDONS_CHANNEL__.emit('setCurrentStory', { storyId: id }), storyId);
+  await page.evaluate(
+    id =>
+      window.__STORYBOOK_ADDONS_CHANNEL__.emit('setCurrentStory', {
+        storyId: id,
+      }),
+    storyId,
+  );
 }
 
 /** Scales text as a phone would. It ignores `maxFontSizeMultiplier`, so it is the stricter case. */
@@ -54,28 +64,44 @@ async function scaleText(page: Page, fontScale: number): Promise<void> {
 
 function measureScrollOverflow(page: Page): Promise<number> {
   return page.evaluate(() =>
-    Math.max(0, ...[...document.querySelectorAll('#storybook-root div')]
-      .filter(element => getComputedStyle(element).overflowY === 'auto')
-      .map(element => element.scrollHeight - element.clientHeight)),
+    Math.max(
+      0,
+      ...[...document.querySelectorAll('#storybook-root div')]
+        .filter(element => getComputedStyle(element).overflowY === 'auto')
+        .map(element => element.scrollHeight - element.clientHeight),
+    ),
   );
 }
 
-async function captureStory(page: Page, { phone, fontScale, isFullLength }: Variant, storyId: string, imagePath: string): Promise<void> {
+async function captureStory(
+  page: Page,
+  { phone, fontScale, isFullLength }: Variant,
+  storyId: string,
+  imagePath: string,
+): Promise<void> {
   await page.setViewportSize(phone);
-  await page.locator(`[data-story-id="${storyId}"]`).waitFor({ state: 'attached', timeout: 60_000 });
+  await page
+    .locator(`[data-story-id="${storyId}"]`)
+    .waitFor({ state: 'attached', timeout: 60_000 });
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(SETTLE_MS);
   if (fontScale) {
     await scaleText(page, fontScale);
   }
   if (isFullLength) {
-    const height = Math.min(phone.height + (await measureScrollOverflow(page)), MAX_PAGE_HEIGHT);
+    const height = Math.min(
+      phone.height + (await measureScrollOverflow(page)),
+      MAX_PAGE_HEIGHT,
+    );
     await page.setViewportSize({ width: phone.width, height });
   }
   await page.screenshot({ path: imagePath });
 }
 
-const storyFiles = readdirSync('src', { recursive: true, encoding: 'utf8' }).filter(file => file.endsWith('.stories.tsx'));
+const storyFiles = readdirSync('src', {
+  recursive: true,
+  encoding: 'utf8',
+}).filter(file => file.endsWith('.stories.tsx'));
 
 for (const file of storyFiles) {
   const viewName = path.basename(file, '.stories.tsx');
@@ -84,13 +110,29 @@ for (const file of storyFiles) {
     const variant = project.metadata as Variant;
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(error.message));
-    page.on('console', message => message.type() === 'error' && errors.push(`${message.text()} (${message.location().url})`));
-    const index: { entries: Record<string, StoryEntry> } = await (await request.get('/index.json')).json();
-    const stories = Object.values(index.entries).filter(story => story.importPath.endsWith(`/${viewName}.stories.tsx`));
+    page.on(
+      'console',
+      message =>
+        message.type() === 'error' &&
+        errors.push(`${message.text()} (${message.location().url})`),
+    );
+    const index: { entries: Record<string, StoryEntry> } = await (
+      await request.get('/index.json')
+    ).json();
+    const stories = Object.values(index.entries).filter(story =>
+      story.importPath.endsWith(`/${viewName}.stories.tsx`),
+    );
 
     for (const story of stories) {
-      await (story === stories[0] ? openStorybook(page, variant, story.id) : selectStory(page, story.id));
-      await captureStory(page, variant, story.id, `screenshots/${viewName}/${story.exportName}-${variant.name}.png`);
+      await (story === stories[0]
+        ? openStorybook(page, variant, story.id)
+        : selectStory(page, story.id));
+      await captureStory(
+        page,
+        variant,
+        story.id,
+        `screenshots/${viewName}/${story.exportName}-${variant.name}.png`,
+      );
     }
     expect(errors).toEqual([]);
   });

@@ -13,7 +13,11 @@ export interface Variant {
 
 export const VARIANTS: Variant[] = [
   ...[SMALL, STANDARD, LARGE].flatMap(phone =>
-    (['light', 'dark'] as const).map(colorScheme => ({ name: `${phone.width}-${colorScheme}`, phone, colorScheme })),
+    (['light', 'dark'] as const).map(colorScheme => ({
+      name: `${phone.width}-${colorScheme}`,
+      phone,
+      colorScheme,
+    })),
   ),
   { name: 'full-length', phone: STANDARD, isFullLength: true },
   { name: 'large-text', phone: STANDARD, fontScale: 2, isFullLength: true },
