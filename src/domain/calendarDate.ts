@@ -1,4 +1,4 @@
-import type { CalendarDate } from './types';
+import type { CalendarDate, Timestamp } from './types';
 
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(
   ' ',
@@ -15,6 +15,11 @@ export function toCalendarDate(instant: Date): CalendarDate {
     padNumber(instant.getMonth() + 1, 2),
     padNumber(instant.getDate(), 2),
   ].join('-');
+}
+
+/** The local day on which `timestamp` falls. */
+export function getTimestampDate(timestamp: Timestamp): CalendarDate {
+  return toCalendarDate(new Date(timestamp));
 }
 
 /** Noon, because a daylight saving change can skip midnight. */

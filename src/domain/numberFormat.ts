@@ -63,12 +63,14 @@ export function formatMoney(
   );
 }
 
+export const NO_PRICE_LABEL = 'No price entered';
+
 export function formatPrice(
   amountMinor: number | null,
   currencyCode: CurrencyCode,
 ): string {
   return amountMinor === null
-    ? 'No price entered'
+    ? NO_PRICE_LABEL
     : formatMoney(amountMinor, currencyCode);
 }
 

@@ -48,3 +48,17 @@ export function toSafeInteger(value: bigint): number {
   }
   return result;
 }
+
+/** The result of `calculate`, or null when it exceeds the safe integer range. */
+export function calculateInSafeRange<Result>(
+  calculate: () => Result,
+): Result | null {
+  try {
+    return calculate();
+  } catch (error) {
+    if (error instanceof RangeError) {
+      return null;
+    }
+    throw error;
+  }
+}

@@ -1,4 +1,4 @@
-import { formatMoney } from './numberFormat';
+import { formatMoney, NO_PRICE_LABEL } from './numberFormat';
 import type { Service } from './types';
 
 export function describeServiceRates({
@@ -12,5 +12,5 @@ export function describeServiceRates({
     materialRateMinor !== null &&
       `Material ${formatMoney(materialRateMinor, currencyCode)}/m²`,
   ];
-  return rates.filter(Boolean).join(' · ') || 'No price entered';
+  return rates.filter(Boolean).join(' · ') || NO_PRICE_LABEL;
 }

@@ -42,6 +42,13 @@ type FieldCallbacks = Required<
   Pick<FieldProps<unknown>, 'onChange' | 'onNext' | 'handleRef'>
 >;
 
+interface FieldRegistry<Values> {
+  initialValues: Values;
+  names: (keyof Values)[];
+  focusFirstOf: (candidates: (keyof Values)[]) => void;
+  callbacks: Record<keyof Values, FieldCallbacks>;
+}
+
 function applyChanges<Values extends object>(
   state: FormState<Values>,
   changes: Partial<Values>,
@@ -57,7 +64,7 @@ function applyChanges<Values extends object>(
 function createFieldRegistry<Values extends object>(
   initialValues: Values,
   setValues: (changes: Partial<Values>) => void,
-) {
+): FieldRegistry<Values> {
   const names = Object.keys(initialValues) as (keyof Values)[];
   const handles = new Map<keyof Values, FieldHandle | null>();
 

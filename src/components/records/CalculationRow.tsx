@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { formatDate, toCalendarDate } from '../../domain/calendarDate';
-import { calculateEstimateAreaMm2 } from '../../domain/estimate';
-import { formatArea, formatCount } from '../../domain/numberFormat';
+import { formatDate, getTimestampDate } from '../../domain/calendarDate';
+import { formatEstimateArea } from '../../domain/estimateText';
+import { formatCount } from '../../domain/numberFormat';
 import { formatTileSize } from '../../domain/tileSizes';
 import type { Calculation } from '../../domain/types';
 import { ListRow } from '../ui/ListRow';
@@ -23,9 +23,8 @@ export function CalculationRow({
     <ListRow
       title={calculation.label}
       subtitle={[
-        !isDateHidden &&
-          formatDate(toCalendarDate(new Date(calculation.createdAt))),
-        formatArea(calculateEstimateAreaMm2(inputs.areas)),
+        !isDateHidden && formatDate(getTimestampDate(calculation.createdAt)),
+        formatEstimateArea(inputs.areas),
         formatTileSize(inputs),
       ]
         .filter(Boolean)

@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 import { formatNumber } from '../numberFormat';
 import type { ProjectReference } from '../project';
 import {
+  calculateInSafeRange,
   FRACTION_DIGITS,
   fromScaledInteger,
   toSafeInteger,
@@ -165,21 +166,19 @@ function findQuantityErrors(
 function findRangeErrors(
   inputs: EstimateInput,
 ): FieldErrors<EstimateFormValues> {
-  try {
+  const errors = calculateInSafeRange(() => {
     const results = calculateEstimate(inputs);
     toSafeInteger(
       BigInt(results.materialCostMinor) + BigInt(results.laborCostMinor),
     );
     return findQuantityErrors(results);
-  } catch (error) {
-    if (error instanceof RangeError) {
-      return {
-        boxPriceMinor:
-          'The cost is too large to work out. Check the prices, box coverage and bag sizes',
-      };
+  });
+  return (
+    errors ?? {
+      boxPriceMinor:
+        'The cost is too large to work out. Check the prices, box coverage and bag sizes',
     }
-    throw error;
-  }
+  );
 }
 
 /** `selectedAreas` are used when the areas come from a project. */

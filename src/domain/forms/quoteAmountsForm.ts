@@ -8,6 +8,7 @@ import {
   type QuoteAmounts,
   type QuoteTotals,
 } from '../quoteTotals';
+import { calculateInSafeRange } from '../scaledInteger';
 import { listSourceEstimates } from '../sourceEstimate';
 import type { CurrencyCode, Quote, QuoteStatus } from '../types';
 import {
@@ -81,17 +82,6 @@ function createAreaParser(values: QuoteAmountValues): FieldParser<number> {
   };
 }
 
-function calculateSafeTotals(amounts: QuoteAmounts): QuoteTotals | null {
-  try {
-    return calculateQuoteTotals(amounts);
-  } catch (error) {
-    if (error instanceof RangeError) {
-      return null;
-    }
-    throw error;
-  }
-}
-
 export function parseQuoteAmounts(
   values: QuoteAmountValues,
 ): FormResult<ParsedQuoteAmounts, QuoteAmountValues> {
@@ -118,7 +108,9 @@ export function parseQuoteAmounts(
     discountPct,
     depositPct,
   };
-  const totals = calculateSafeTotals({ ...amounts, lines: values.lines });
+  const totals = calculateInSafeRange(() =>
+    calculateQuoteTotals({ ...amounts, lines: values.lines }),
+  );
   if (!totals) {
     return {
       ok: false,

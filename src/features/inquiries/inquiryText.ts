@@ -1,5 +1,8 @@
 import type { BadgeProps } from '../../components/ui/Badge';
-import { formatRelativeDate, toCalendarDate } from '../../domain/calendarDate';
+import {
+  formatRelativeDate,
+  getTimestampDate,
+} from '../../domain/calendarDate';
 import type { CalendarDate, Inquiry, InquiryStatus } from '../../domain/types';
 
 /** More than a row shows, and little enough for a screen reader to read out. */
@@ -17,7 +20,7 @@ export function formatReceivedDate(
   inquiry: Inquiry,
   today: CalendarDate,
 ): string {
-  return formatRelativeDate(toCalendarDate(new Date(inquiry.createdAt)), today);
+  return formatRelativeDate(getTimestampDate(inquiry.createdAt), today);
 }
 
 /** The start of the message on one line, or the contact when there is no message. */

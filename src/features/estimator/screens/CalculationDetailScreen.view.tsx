@@ -8,7 +8,7 @@ import { MenuRow } from '../../../components/ui/MenuRow';
 import { Section } from '../../../components/ui/Section';
 import { SampleBadge } from '../../../components/ui/SampleBadge';
 import { Text } from '../../../components/ui/Text';
-import { formatDate, toCalendarDate } from '../../../domain/calendarDate';
+import { formatDate, getTimestampDate } from '../../../domain/calendarDate';
 import { getProjectName, type ProjectReference } from '../../../domain/project';
 import type { Calculation } from '../../../domain/types';
 import { EstimateInputs } from '../components/EstimateInputs';
@@ -69,8 +69,7 @@ export function CalculationDetailView({
             </Text>
             <View style={styles.details}>
               <Text variant="meta" color="muted">
-                Saved{' '}
-                {formatDate(toCalendarDate(new Date(calculation.createdAt)))}
+                Saved {formatDate(getTimestampDate(calculation.createdAt))}
               </Text>
               {calculation.isSample && <SampleBadge />}
             </View>

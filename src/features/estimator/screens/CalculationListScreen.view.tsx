@@ -8,7 +8,7 @@ import { SearchField } from '../../../components/ui/SearchField';
 import { useToday } from '../../../contexts/TodayContext';
 import {
   formatRelativeDate,
-  toCalendarDate,
+  getTimestampDate,
 } from '../../../domain/calendarDate';
 import type {
   CalendarDate,
@@ -43,10 +43,7 @@ function toHistoryRows(
   today: CalendarDate,
 ): HistoryRow[] {
   const headings = entries.map(({ createdAt, projectName }) =>
-    [
-      formatRelativeDate(toCalendarDate(new Date(createdAt)), today),
-      projectName,
-    ]
+    [formatRelativeDate(getTimestampDate(createdAt), today), projectName]
       .filter(Boolean)
       .join(' · '),
   );

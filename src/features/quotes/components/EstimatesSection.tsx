@@ -3,7 +3,7 @@ import { CheckRow } from '../../../components/ui/CheckRow';
 import { SampleBadge } from '../../../components/ui/SampleBadge';
 import { Section } from '../../../components/ui/Section';
 import { formatEstimateArea } from '../../../domain/estimateText';
-import { formatMoney } from '../../../domain/numberFormat';
+import { formatMoney, NO_PRICE_LABEL } from '../../../domain/numberFormat';
 import {
   hasPricesIn,
   isEstimateOutdated,
@@ -33,7 +33,7 @@ function describeCost(
   const { laborCostMinor, materialCostMinor } = estimate.results;
   return hasPricesIn(estimate, currencyCode)
     ? formatMoney(laborCostMinor + materialCostMinor, currencyCode)
-    : 'No price entered';
+    : NO_PRICE_LABEL;
 }
 
 export function EstimatesSection({

@@ -16,6 +16,7 @@ import type { QuoteFormValues } from '../../../domain/forms/quoteForm';
 import type { QuoteLineFields } from '../../../domain/forms/quoteLineForm';
 import { replaceLines } from '../../../domain/forms/quotePrefill';
 import { LIMITS } from '../../../domain/limits';
+import { NO_PRICE_LABEL } from '../../../domain/numberFormat';
 import {
   createLineItem,
   formatLineQuantity,
@@ -42,7 +43,7 @@ function UnmemoizedLineRow({
     <ListRow
       title={label}
       subtitle={formatLineQuantity(line)}
-      badge={{ label: 'No price entered', tone: 'warning' }}
+      badge={{ label: NO_PRICE_LABEL, tone: 'warning' }}
       onPress={onPress}
     />
   ) : (

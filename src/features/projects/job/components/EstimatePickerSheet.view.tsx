@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { SearchSheetFrame } from '../../../../components/modals/SearchSheetFrame';
 import type { Option } from '../../../../components/ui/option';
 import { SAMPLE_LABEL } from '../../../../components/ui/SampleBadge';
-import { formatDate, toCalendarDate } from '../../../../domain/calendarDate';
+import { formatDate, getTimestampDate } from '../../../../domain/calendarDate';
 import { formatCount } from '../../../../domain/numberFormat';
 import type { Calculation, WithProjectName } from '../../../../domain/types';
 import type { PagedQuery } from '../../../../hooks/usePagedQuery';
@@ -24,7 +24,7 @@ function toOption(calculation: NamedCalculation): Option<string> {
     description: [
       calculation.projectName,
       formatCount(calculation.results.boxCount, 'box', 'boxes'),
-      formatDate(toCalendarDate(new Date(calculation.createdAt))),
+      formatDate(getTimestampDate(calculation.createdAt)),
       calculation.isSample && SAMPLE_LABEL,
     ]
       .filter(Boolean)
